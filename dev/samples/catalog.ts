@@ -29,7 +29,8 @@ export interface RelativeDay {
 export interface PhotoSeries extends RelativeDay {
   draw: (scene: Scene) => void;
   lighting: Lighting;
-  count: number;
+  /** The number of photos, from 1 to 5. */
+  photoCount: number;
   mode?: "burst" | "panorama" | "highResolution";
   /** Albums that hold a byte-for-byte copy of the first photo. */
   copiedTo?: string[];
@@ -47,61 +48,73 @@ export const ALBUMS: Album[] = [
   {
     name: "Camera",
     series: [
-      { daysAgo: 0, draw: drawLake, lighting: MORNING, count: 2 },
-      { daysAgo: 0, draw: drawFlowers, lighting: NOON, count: 2 },
-      { daysAgo: 0, draw: drawHazyRidges, lighting: DAWN, count: 2 },
-      { daysAgo: 1, draw: drawSea, lighting: SUNSET, count: 2, copiedTo: ["Messages"] },
-      { daysAgo: 1, draw: drawSurf, lighting: NOON, count: 3 },
-      { daysAgo: 4, draw: drawSkyline, lighting: DUSK, count: 3, resizedTo: "Messages" },
-      { daysAgo: 4, draw: drawStreetBokeh, lighting: NIGHT, count: 2 },
-      { daysAgo: 12, draw: drawMistyForest, lighting: MORNING, count: 3 },
-      { daysAgo: 12, draw: drawHazyRidges, lighting: GOLDEN_HOUR, count: 4 },
-      { daysAgo: 33, draw: drawFlowers, lighting: GOLDEN_HOUR, count: 5, mode: "burst" },
-      { daysAgo: 33, draw: drawSea, lighting: NOON, count: 4 },
-      { daysAgo: 210, draw: drawSurf, lighting: NOON, count: 4, copiedTo: ["Download"] },
-      { daysAgo: 210, draw: drawSea, lighting: GOLDEN_HOUR, count: 5 },
-      { yearsAgo: 1, draw: drawLake, lighting: SUNSET, count: 4 },
-      { yearsAgo: 1, draw: drawFlowers, lighting: MORNING, count: 4 },
-      { yearsAgo: 3, draw: drawSkyline, lighting: SUNSET, count: 5 },
-      { yearsAgo: 3, draw: drawSea, lighting: DAWN, count: 4 },
-      { yearsAgo: 4, daysAgo: 70, draw: drawHazyRidges, lighting: MORNING, count: 5 },
-      { yearsAgo: 4, daysAgo: 70, draw: drawStreetBokeh, lighting: DUSK, count: 4 },
+      { daysAgo: 0, draw: drawLake, lighting: MORNING, photoCount: 2 },
+      { daysAgo: 0, draw: drawFlowers, lighting: NOON, photoCount: 2 },
+      { daysAgo: 0, draw: drawHazyRidges, lighting: DAWN, photoCount: 2 },
+      { daysAgo: 1, draw: drawSea, lighting: SUNSET, photoCount: 2, copiedTo: ["Messages"] },
+      { daysAgo: 1, draw: drawSurf, lighting: NOON, photoCount: 3 },
+      { daysAgo: 4, draw: drawSkyline, lighting: DUSK, photoCount: 3, resizedTo: "Messages" },
+      { daysAgo: 4, draw: drawStreetBokeh, lighting: NIGHT, photoCount: 2 },
+      { daysAgo: 12, draw: drawMistyForest, lighting: MORNING, photoCount: 3 },
+      { daysAgo: 12, draw: drawHazyRidges, lighting: GOLDEN_HOUR, photoCount: 4 },
+      { daysAgo: 33, draw: drawFlowers, lighting: GOLDEN_HOUR, photoCount: 5, mode: "burst" },
+      { daysAgo: 33, draw: drawSea, lighting: NOON, photoCount: 4 },
+      { daysAgo: 210, draw: drawSurf, lighting: NOON, photoCount: 4, copiedTo: ["Download"] },
+      { daysAgo: 210, draw: drawSea, lighting: GOLDEN_HOUR, photoCount: 5 },
+      { yearsAgo: 1, draw: drawLake, lighting: SUNSET, photoCount: 4 },
+      { yearsAgo: 1, draw: drawFlowers, lighting: MORNING, photoCount: 4 },
+      { yearsAgo: 3, draw: drawSkyline, lighting: SUNSET, photoCount: 5 },
+      { yearsAgo: 3, draw: drawSea, lighting: DAWN, photoCount: 4 },
+      { yearsAgo: 4, daysAgo: 70, draw: drawHazyRidges, lighting: MORNING, photoCount: 5 },
+      { yearsAgo: 4, daysAgo: 70, draw: drawStreetBokeh, lighting: DUSK, photoCount: 4 },
     ],
   },
   {
     name: "Dolomites",
     coordinates: { latitude: 46.6187, longitude: 12.3028 },
     series: [
-      { daysAgo: 96, draw: drawPeaks, lighting: DAWN, count: 5, resizedTo: "Messages" },
-      { daysAgo: 96, draw: drawLake, lighting: NOON, count: 1, mode: "panorama" },
+      { daysAgo: 96, draw: drawPeaks, lighting: DAWN, photoCount: 5, resizedTo: "Messages" },
+      { daysAgo: 96, draw: drawLake, lighting: NOON, photoCount: 1, mode: "panorama" },
       {
         daysAgo: 97,
         draw: drawPeaks,
         lighting: NOON,
-        count: 5,
+        photoCount: 5,
         copiedTo: ["Download", "Messages"],
       },
-      { daysAgo: 97, draw: drawHazyRidges, lighting: SUNSET, count: 1, mode: "highResolution" },
+      {
+        daysAgo: 97,
+        draw: drawHazyRidges,
+        lighting: SUNSET,
+        photoCount: 1,
+        mode: "highResolution",
+      },
     ],
   },
   {
     name: "Lofoten",
     coordinates: { latitude: 68.2094, longitude: 13.6101 },
     series: [
-      { yearsAgo: 2, draw: drawAurora, lighting: NIGHT, count: 5 },
-      { yearsAgo: 2, daysAgo: 1, draw: drawLake, lighting: DUSK, count: 5 },
+      { yearsAgo: 2, draw: drawAurora, lighting: NIGHT, photoCount: 5 },
+      { yearsAgo: 2, daysAgo: 1, draw: drawLake, lighting: DUSK, photoCount: 5 },
     ],
   },
   {
     name: "Sahara",
     coordinates: { latitude: 31.1458, longitude: -3.9678 },
     series: [
-      { daysAgo: 520, draw: drawDunes, lighting: GOLDEN_HOUR, count: 5, copiedTo: ["Download"] },
-      { daysAgo: 521, draw: drawMilkyWay, lighting: NIGHT, count: 4 },
-      { daysAgo: 521, draw: drawDunes, lighting: NOON, count: 5 },
+      {
+        daysAgo: 520,
+        draw: drawDunes,
+        lighting: GOLDEN_HOUR,
+        photoCount: 5,
+        copiedTo: ["Download"],
+      },
+      { daysAgo: 521, draw: drawMilkyWay, lighting: NIGHT, photoCount: 4 },
+      { daysAgo: 521, draw: drawDunes, lighting: NOON, photoCount: 5 },
     ],
   },
-  { name: "Download", series: [{ daysAgo: 58, draw: drawFlowers, lighting: NOON, count: 3 }] },
+  { name: "Download", series: [{ daysAgo: 58, draw: drawFlowers, lighting: NOON, photoCount: 3 }] },
 ];
 
 export interface Clip extends RelativeDay {
@@ -110,9 +123,8 @@ export interface Clip extends RelativeDay {
   hour: number;
 }
 
-// Each file in clips/ is a slow zoom into one of the sample photos, encoded once with:
-//   ffmpeg -i PHOTO -vf "crop=...,scale=4*iw:-1,zoompan=z=1+on/900:x=(iw-iw/zoom)/2:y=(ih-ih/zoom)/2:d=FRAMES:s=SIZE:fps=24"
-//     -c:v libx264 -preset veryslow -crf 29 -pix_fmt yuv420p -movflags +faststart CLIP
+// Each file in clips/ is a slow zoom into a drawing from scenes/, encoded once with ffmpeg: the
+// zoompan filter (480p, 24 fps), then -c:v libx264 -crf 30 -pix_fmt yuv420p -movflags +faststart.
 export const CLIPS: Clip[] = [
   { daysAgo: 1, hour: 17, filename: "sea.mp4", albumName: "Camera" },
   { daysAgo: 12, hour: 10, filename: "forest.mp4", albumName: "Camera" },

@@ -1,4 +1,4 @@
-import type { Region, Sharp } from "sharp";
+import sharp, { type Region, type Sharp } from "sharp";
 
 import type { PhotoSeries } from "./catalog";
 import { Canvas } from "./drawing/canvas";
@@ -7,43 +7,32 @@ import type { Random } from "./drawing/random";
 const CANVAS_WIDTH = 1200;
 const CANVAS_HEIGHT = 900;
 const PANORAMA_WIDTH = 2700;
-const JPEG_OPTIONS = { quality: 88, optimiseCoding: false };
+const JPEG_OPTIONS = { quality: 90, optimiseCoding: false };
 
-interface Framing {
+interface Size {
   width: number;
   height: number;
-  zoom: number;
-  isMirrored: boolean;
 }
 
-/** The framing of each photo in a series: 4:3, 3:4, 16:9, 1:1 and a closer 3:4. */
-const FRAMINGS: Framing[] = [
-  { width: 1200, height: 900, zoom: 1, isMirrored: false },
-  { width: 900, height: 1200, zoom: 1, isMirrored: true },
-  { width: 1280, height: 720, zoom: 1.15, isMirrored: true },
-  { width: 960, height: 960, zoom: 1.25, isMirrored: false },
-  { width: 900, height: 1200, zoom: 1.15, isMirrored: false },
+/** The size of each photo in a series: 4:3, 3:4, 16:9, 1:1 and a closer 3:4. */
+const CROP_SIZES: Size[] = [
+  { width: 1200, height: 900 },
+  { width: 675, height: 900 },
+  { width: 1024, height: 576 },
+  { width: 720, height: 720 },
+  { width: 600, height: 800 },
 ];
 
-function chooseCrop(framing: Framing, random: Random): Region {
-  const scale =
-    Math.min(CANVAS_WIDTH / framing.width, CANVAS_HEIGHT / framing.height) / framing.zoom;
-  const width = Math.floor(framing.width * scale);
-  const height = Math.floor(framing.height * scale);
+function chooseCrop({ width, height }: Size, random: Random): Region {
   const left = Math.floor((CANVAS_WIDTH - width) * random.nextFloat(0.1, 0.9));
   const top = Math.floor((CANVAS_HEIGHT - height) * random.nextFloat(0.2, 0.7));
   return { left, top, width, height };
 }
 
-/** Enlarges to 12 MP. Sharpened grain at quality 100 takes the file past 10 MB. */
+/** Enlarges to 12 MP. Added grain at quality 100 takes the file past 10 MB. */
 function encodeHighResolution(image: Sharp): Sharp {
-  const grain = {
-    width: 504,
-    height: 504,
-    channels: 3,
-    background: "gray",
-    noise: { type: "gaussian", mean: 128, sigma: 5 },
-  } as const;
+  const noise = { type: "gaussian", mean: 128, sigma: 2 } as const;
+  const grain = { width: 504, height: 504, channels: 3, background: "gray", noise } as const;
   return image
     .resize(4032, 3024)
     .composite([{ input: { create: grain }, tile: true, blend: "overlay" }])
@@ -52,28 +41,30 @@ function encodeHighResolution(image: Sharp): Sharp {
 
 /** Draws the scene once and returns one JPEG pipeline per photo, each a crop of that drawing. */
 export function renderSeries(series: PhotoSeries, random: Random): Sharp[] {
-  const canvas = new Canvas(
-    series.mode === "panorama" ? PANORAMA_WIDTH : CANVAS_WIDTH,
-    CANVAS_HEIGHT,
-  );
+  const width = series.mode === "panorama" ? PANORAMA_WIDTH : CANVAS_WIDTH;
+  const canvas = new Canvas(width, CANVAS_HEIGHT);
   series.draw({ canvas, lighting: series.lighting, random });
-  const image = canvas.toImage().jpeg(JPEG_OPTIONS);
+  const pixels = canvas.toBytes();
+
+  function createImage(): Sharp {
+    return sharp(pixels, { raw: { width, height: CANVAS_HEIGHT, channels: 3 } }).jpeg(JPEG_OPTIONS);
+  }
+
   switch (series.mode) {
     case "panorama":
-      return [image];
+      return [createImage()];
     case "highResolution":
-      return [encodeHighResolution(image)];
+      return [encodeHighResolution(createImage())];
     case "burst":
-      return Array.from({ length: series.count }, (_, index) =>
-        image.clone().extract({ left: index * 4, top: index * 2, width: 1160, height: 870 }),
+      return Array.from({ length: series.photoCount }, (_, index) =>
+        createImage().extract({ left: index * 4, top: index * 2, width: 1160, height: 870 }),
       );
     default:
-      return FRAMINGS.slice(0, series.count).map((framing) =>
-        image
-          .clone()
-          .extract(chooseCrop(framing, random))
-          .resize(framing.width, framing.height)
-          .flop(framing.isMirrored),
+      // Mirroring every other crop makes it read as another viewpoint.
+      return CROP_SIZES.slice(0, series.photoCount).map((size, index) =>
+        createImage()
+          .extract(chooseCrop(size, random))
+          .flop(index % 2 === 1),
       );
   }
 }

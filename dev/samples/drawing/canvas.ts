@@ -1,5 +1,3 @@
-import sharp, { type Sharp } from "sharp";
-
 import { type Color, smoothstep } from "./color";
 import { Random } from "./random";
 
@@ -33,6 +31,13 @@ export class Canvas {
       green: channels[index + 1] ?? 0,
       blue: channels[index + 2] ?? 0,
     };
+  }
+
+  setPixel(x: number, y: number, color: Color): void {
+    const index = (y * this.width + x) * 3;
+    this.channels[index] = color.red;
+    this.channels[index + 1] = color.green;
+    this.channels[index + 2] = color.blue;
   }
 
   blendPixel(x: number, y: number, color: Color, opacity = 1, brightness = 1): void {
@@ -75,8 +80,8 @@ export class Canvas {
     );
   }
 
-  /** Converts to an 8-bit image with a camera's vignette and sensor grain. */
-  toImage(): Sharp {
+  /** Converts to 8-bit RGB with a camera's vignette and sensor grain. */
+  toBytes(): Uint8ClampedArray {
     const { width, height, channels } = this;
     const bytes = new Uint8ClampedArray(channels.length);
     for (let y = 0; y < height; y++) {
@@ -91,6 +96,6 @@ export class Canvas {
         }
       }
     }
-    return sharp(bytes, { raw: { width, height, channels: 3 } });
+    return bytes;
   }
 }

@@ -2,7 +2,7 @@ import { mixColors, parseColor, smoothstep } from "./color";
 import { CLOUD_NOISE } from "./noise";
 import type { Scene } from "./scene";
 
-const SUN_COLOR = parseColor("#ffd9a0", 3);
+const SUN_COLOR = parseColor("#ffc078", 5);
 
 /** Draws the sky's gradient and the sun above row `horizonY`. */
 export function drawClearSky({ canvas, lighting, random }: Scene, horizonY: number): void {
@@ -23,11 +23,12 @@ export function drawClearSky({ canvas, lighting, random }: Scene, horizonY: numb
     for (let x = 0; x < width; x++) {
       const squaredDistance =
         ((x - sun.x) * (x - sun.x) + (y - sun.y) * (y - sun.y)) / (height * height);
-      canvas.blendPixel(x, y, color);
+      canvas.setPixel(x, y, color);
       canvas.blendPixel(x, y, lighting.sunlight, 0.8 / (1 + 70 * squaredDistance), 1.35);
     }
   }
   canvas.drawDisc(sun, SUN_COLOR, 1, 0.7);
+  canvas.drawDisc({ x: sun.x, y: sun.y, radius: sun.radius * 3.5 }, SUN_COLOR, 0.11, 1);
 }
 
 /** Draws the sky with a cloud layer in perspective. */

@@ -56,11 +56,7 @@ export function drawTerrain(
         horizonY + ((terrain.cameraHeight - terrain.getHeight(rayX * z, z)) / z) * canvas.height;
       for (; row >= y && row >= 0; row--) {
         const hitZ = z - (step * (row - y)) / (previousY - y);
-        canvas.blendPixel(
-          column,
-          row,
-          shadeGround(scene, terrain, sunDirection, rayX * hitZ, hitZ),
-        );
+        canvas.setPixel(column, row, shadeGround(scene, terrain, sunDirection, rayX * hitZ, hitZ));
       }
       previousY = y;
       // Ground far below the rows already drawn is occluded, so the ray takes longer steps there.

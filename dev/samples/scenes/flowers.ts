@@ -25,7 +25,7 @@ function drawBlurredMeadow({ canvas, lighting, random }: Scene, petalColor: Colo
   for (let y = 0; y < height; y++) {
     const rowPhase = phase + 1.4 * Math.sin(y / 190 + phase);
     for (let x = 0; x < width; x++) {
-      canvas.blendPixel(
+      canvas.setPixel(
         x,
         y,
         mixColors(
@@ -140,7 +140,7 @@ export function drawFlowers(scene: Scene): void {
   drawBlurredMeadow(scene, color);
   for (const [position, blur] of [
     [0.1, 0.95],
-    [0.68, 0.9],
+
     [0.9, 0.6],
     [0.24, 0.4],
   ] as const) {

@@ -63,7 +63,7 @@ export function drawMistyForest(scene: Scene): void {
     const proximity = layerIndex / (LAYER_COUNT - 1);
     const treeHeight = canvas.height * (0.12 + 0.4 * proximity ** 2);
     const hillPhase = random.nextFloat(0, 2 * Math.PI);
-    for (let x = 0; x < canvas.width; x += treeHeight * random.nextFloat(0.05, 0.24)) {
+    for (let x = 0; x < canvas.width; x += treeHeight * random.nextFloat(0.07, 0.3)) {
       const hillY =
         canvas.height * (0.24 + 0.56 * proximity + 0.07 * Math.sin(x / 330 + hillPhase));
       const rise = treeHeight * random.nextFloat(0, 0.35);

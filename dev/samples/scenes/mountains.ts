@@ -54,6 +54,7 @@ interface Ridge {
 function drawWoodedRidge({ canvas, lighting, random }: Scene, ridge: Ridge): void {
   const offset = random.nextFloat();
   const treeHeight = 34 * (1 - ridge.distance) ** 3;
+  const foliageContrast = 0.75 * (1 - ridge.distance) ** 5;
   const airColor = mixColors(lighting.shadow, lighting.haze, ridge.distance);
   const color = mixColors(FOREST_COLOR, airColor, Math.sqrt(ridge.distance));
   for (let x = 0; x < canvas.width; x++) {
@@ -61,15 +62,16 @@ function drawWoodedRidge({ canvas, lighting, random }: Scene, ridge: Ridge): voi
       ridge.crestY + CLOUD_NOISE.getValue(x / 2300 + offset, offset * 9) * ridge.amplitude;
     const topY = groundY - Math.abs(CLOUD_NOISE.getValue(x / 70, offset + x / 900)) * treeHeight;
     for (let y = Math.floor(topY); y < Math.min(ridge.bottomY, canvas.height); y++) {
-      const foliage =
-        CLOUD_NOISE.getValue(x / 60 + y / 700, y / 150 + x / 530) * (1 - ridge.distance) ** 3;
+      // Warping the lookup hides the repeats of the noise texture.
+      const warp = CLOUD_NOISE.getValue(x / 700 + offset, y / 500);
+      const foliage = CLOUD_NOISE.getValue(x / 37 + warp, y / 71 + warp * 2) * foliageContrast;
       const mist = Math.min(1, Math.max(0, y - groundY) / 190) * Math.sqrt(ridge.distance);
       canvas.blendPixel(
         x,
         y,
         mixColors(color, lighting.haze, mist),
         Math.min(1, y + 1 - topY),
-        1 + foliage * 0.7 + mist * 0.12,
+        1 + foliage + warp * 0.2 * (1 - ridge.distance) * (1 - mist) + mist * 0.12,
       );
     }
   }
