@@ -1,9 +1,10 @@
-// Lets this file import the TypeScript plugin.
+// Lets this file import the TypeScript plugins.
 import "tsx/cjs";
 import type { ExpoConfig } from "expo/config";
 
 import { version } from "./package.json";
 import { withAsyncStorageSize } from "./plugins/with-async-storage-size";
+import { withNoLocalNetwork } from "./plugins/with-no-local-network";
 
 /** A development build loads its code from Metro, so it keeps network access and has its own id. */
 const isDevelopment = process.env.APP_VARIANT === "development";
@@ -78,7 +79,8 @@ const config: ExpoConfig = {
       "expo-splash-screen",
       {
         image: "./assets/splash-icon.png",
-        imageWidth: 160,
+        // Android crops the splash icon to a circle of 192 dp.
+        imageWidth: 120,
         backgroundColor: LIGHT_BACKGROUND,
         dark: { image: "./assets/splash-icon-dark.png", backgroundColor: DARK_BACKGROUND },
       },
@@ -87,4 +89,6 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withAsyncStorageSize(config, { megabytes: 256 });
+const variantConfig = isDevelopment ? config : withNoLocalNetwork(config);
+
+export default withAsyncStorageSize(variantConfig, { megabytes: 256 });
