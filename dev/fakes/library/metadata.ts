@@ -1,0 +1,82 @@
+import fs from "node:fs";
+import path from "node:path";
+
+import ExifReader from "exifreader";
+import sharp from "sharp";
+
+import type { MediaType } from "../../../src/device/media";
+import { decodeBmp, isBmp } from "../pictures/bmp";
+import { readMovieCreationTime } from "./movie-header";
+
+export interface MediaMetadata {
+  mediaType: MediaType;
+  /** Pixels after rotation, or 0 when the file is unreadable. */
+  width: number;
+  height: number;
+  /** Seconds. */
+  duration: number;
+  /** Epoch milliseconds, or null when the file has no embedded date. */
+  captureTime: number | null;
+}
+
+const PHOTO_EXTENSION = /^\.(jpe?g|png|gif|webp|avif|hei[cf]|bmp|tiff?|dng)$/i;
+const VIDEO_EXTENSION = /^\.(mp4|m4v|mov|webm|mkv|3gp)$/i;
+
+/** Returns null when the extension of `filename` is not one that a media library indexes. */
+export function getMediaType(filename: string): MediaType | null {
+  const extension = path.extname(filename);
+  if (PHOTO_EXTENSION.test(extension)) return "photo";
+  return VIDEO_EXTENSION.test(extension) ? "video" : null;
+}
+
+/** A date without a UTC offset is in the local time zone. */
+function readExifTime(bytes: Buffer): number | null {
+  try {
+    const { exif } = ExifReader.load(bytes, { expanded: true });
+    const [date = "", time = ""] = (exif?.DateTimeOriginal?.description ?? "").split(" ");
+    const offset = /^[+-]\d\d:\d\d$/.exec(exif?.OffsetTimeOriginal?.description ?? "")?.[0] ?? "";
+    const captureTime = Date.parse(`${date.replaceAll(":", "-")}T${time}${offset}`);
+    return Number.isNaN(captureTime) ? null : captureTime;
+  } catch {
+    return null;
+  }
+}
+
+async function readPhotoMetadata(filePath: string): Promise<MediaMetadata> {
+  const bytes = fs.readFileSync(filePath);
+  const { width, height } = isBmp(bytes)
+    ? decodeBmp(bytes)
+    : (await sharp(bytes, { failOn: "none", limitInputPixels: false }).metadata()).autoOrient;
+  return { mediaType: "photo", width, height, duration: 0, captureTime: readExifTime(bytes) };
+}
+
+async function readVideoMetadata(filePath: string): Promise<MediaMetadata> {
+  const { ALL_FORMATS, FilePathSource, Input } = await import("mediabunny");
+  const input = new Input({ source: new FilePathSource(filePath), formats: ALL_FORMATS });
+  try {
+    const track = await input.getPrimaryVideoTrack();
+    if (!track) throw new Error(`No video track in ${filePath}`);
+    const { date } = await input.getMetadataTags();
+    return {
+      mediaType: "video",
+      width: await track.getDisplayWidth(),
+      height: await track.getDisplayHeight(),
+      duration: await track.computeDuration(),
+      captureTime: date?.getTime() ?? readMovieCreationTime(filePath),
+    };
+  } finally {
+    input.dispose();
+  }
+}
+
+/** An unreadable file gets zero dimensions and stays listed, as in a phone's media database. */
+export async function readMediaMetadata(
+  filePath: string,
+  mediaType = getMediaType(filePath) ?? "photo",
+): Promise<MediaMetadata> {
+  try {
+    return await (mediaType === "video" ? readVideoMetadata : readPhotoMetadata)(filePath);
+  } catch {
+    return { mediaType, width: 0, height: 0, duration: 0, captureTime: null };
+  }
+}

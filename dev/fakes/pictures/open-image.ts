@@ -1,0 +1,28 @@
+import sharp, { type Sharp } from "sharp";
+
+import { openBitmap } from "./bitmap";
+import { decodeBmp, isBmp } from "./bmp";
+
+function isHeic(bytes: Buffer): boolean {
+  return /^ftyp(hei[cx]|hev[cx]|m[is]f1)/.test(bytes.toString("latin1", 4, 12));
+}
+
+function isTiff(bytes: Buffer): boolean {
+  return ["II*\0", "MM\0*"].includes(bytes.toString("latin1", 0, 4));
+}
+
+/** Returns an upright pipeline. An empty or truncated file fails here or when it is rendered. */
+export async function openImage(bytes: Buffer): Promise<Sharp> {
+  if (isBmp(bytes)) return openBitmap(decodeBmp(bytes));
+  if (!isHeic(bytes)) return sharp(bytes, { failOn: "truncated", autoOrient: true });
+  // Imported on demand: it compiles WebAssembly, which `node --jitless` lacks.
+  const { default: decodeHeic } = await import("heic-decode");
+  const { data, width, height } = await decodeHeic({ buffer: bytes });
+  return openBitmap({ pixels: data, width, height, channels: 4 }).removeAlpha();
+}
+
+/** Converts a format that phones display and browsers do not to JPEG. Returns null for others. */
+export async function convertForBrowser(bytes: Buffer): Promise<Buffer | null> {
+  if (!isHeic(bytes) && !isTiff(bytes)) return null;
+  return (await openImage(bytes)).jpeg({ quality: 90 }).toBuffer();
+}
