@@ -1,0 +1,34 @@
+import { countCalendarDays } from "./calendar";
+
+const MS_PER_MINUTE = 60_000;
+
+/**
+ * Creating an `Intl.DateTimeFormat` is slow, and a cached one keeps the time zone of its creation.
+ * So the cached formatter uses UTC and receives a time shifted by the current local offset.
+ */
+function createDateFormatter(options: Intl.DateTimeFormatOptions): (time: number) => string {
+  let formatter: Intl.DateTimeFormat | undefined;
+  return (time) => {
+    formatter ??= new Intl.DateTimeFormat(undefined, { ...options, timeZone: "UTC" });
+    return formatter.format(time - new Date(time).getTimezoneOffset() * MS_PER_MINUTE);
+  };
+}
+
+/** "2021" */
+export const formatYear = createDateFormatter({ year: "numeric" });
+/** "March 2021" */
+export const formatMonth = createDateFormatter({ month: "long", year: "numeric" });
+/** "Mar 14, 2021" */
+export const formatDate = createDateFormatter({ day: "numeric", month: "short", year: "numeric" });
+/** "4:05 PM" */
+export const formatTime = createDateFormatter({ hour: "numeric", minute: "2-digit" });
+
+const formatWeekday = createDateFormatter({ weekday: "short", day: "numeric", month: "short" });
+
+/** "Today", "Yesterday" or "Sun, Mar 14" */
+export function formatDay(time: number, now: number): string {
+  const dayCount = countCalendarDays(time, now);
+  if (dayCount === 0) return "Today";
+  if (dayCount === 1) return "Yesterday";
+  return formatWeekday(time);
+}

@@ -1,0 +1,118 @@
+import { createStore } from "zustand/vanilla";
+
+import type { Device } from "../../device/device";
+import type { MediaAccess, MediaRef } from "../../device/media";
+import { coalesceRuns } from "../async/coalesce";
+import type { ReadonlyStore } from "../store";
+import type { AbsentAssets } from "./absent-assets";
+import { createAssetIndex } from "./asset-index";
+import type { AssetDetails, AssetOverrides } from "./asset-overrides";
+import { indexDeviceAlbums } from "./device-albums";
+import type { IndexedAlbum } from "./device-albums";
+import { listAllAssets } from "./list-assets";
+
+interface LibraryState {
+  /** Null until the system has reported it. */
+  access: MediaAccess | null;
+  /** "loading" lasts until the first listing at an access level ends; `assets` fills meanwhile. */
+  listingStatus: "loading" | "complete" | "failed";
+  /** Every listed asset, trashed ones included, newest first. */
+  assets: readonly MediaRef[];
+  deviceAlbums: readonly IndexedAlbum[];
+}
+
+/** The in-memory mirror of the device's media library. */
+export interface Library {
+  store: ReadonlyStore<LibraryState>;
+  getAsset: (assetId: string) => MediaRef | undefined;
+  /** Reads the access level and lists the library again. A failure sets `listingStatus`. */
+  refreshAssets: () => Promise<void>;
+  /**
+   * Copies a file into the device's library, where the app shows it with `details`. The file should
+   * be named `sanitizeFilename(details.filename)`.
+   */
+  importFile: (fileUri: string, details: AssetDetails) => Promise<MediaRef>;
+  /** Drops assets from memory only. */
+  removeAssets: (assetIds: readonly string[]) => void;
+}
+
+export function createLibrary(
+  device: Device,
+  overrides: AssetOverrides,
+  absentAssets: AbsentAssets,
+): Library {
+  const index = createAssetIndex();
+  const store = createStore<LibraryState>(() => ({
+    access: null,
+    listingStatus: "loading",
+    assets: index.getAssets(),
+    deviceAlbums: [],
+  }));
+  /** Ids found by the latest listing, and ids imported since it started. */
+  let presentIds = new Set<string>();
+
+  function publishAssets(): void {
+    store.setState({ assets: index.getAssets() });
+  }
+
+  function addAssets(assets: readonly MediaRef[]): void {
+    for (const asset of assets) presentIds.add(asset.id);
+    index.upsertAssets(overrides.applyOverrides(assets));
+  }
+
+  /** Each publication lays the grid out again, so later pages wait until the count has doubled. */
+  function handlePage(assets: readonly MediaRef[]): void {
+    const isFirstPage = presentIds.size === 0;
+    addAssets(assets);
+    const hasDoubled = index.getAssets().length >= 2 * store.getState().assets.length;
+    if (isFirstPage || hasDoubled) publishAssets();
+  }
+
+  function removeAssets(assetIds: readonly string[]): void {
+    for (const assetId of assetIds) presentIds.delete(assetId);
+    index.removeAssets(assetIds);
+    publishAssets();
+  }
+
+  function findUnlistedIds(): string[] {
+    const assets = index.getAssets();
+    if (assets.length === presentIds.size) return [];
+    return assets.filter((asset) => !presentIds.has(asset.id)).map((asset) => asset.id);
+  }
+
+  async function synchronizeAssets(): Promise<void> {
+    const access = await device.media.getAccess();
+    const hasLevelChanged = access.level !== store.getState().access?.level;
+    store.setState(hasLevelChanged ? { access, listingStatus: "loading" } : { access });
+
+    const canList = access.level === "full" || access.level === "limited";
+    presentIds = new Set();
+    if (canList) await listAllAssets(device, handlePage);
+    removeAssets(findUnlistedIds());
+    if (access.level === "full") absentAssets.recordListing(presentIds);
+
+    const albums = canList ? await device.media.listAlbums() : [];
+    store.setState(({ deviceAlbums }) => ({
+      deviceAlbums: indexDeviceAlbums(albums, deviceAlbums),
+      listingStatus: "complete",
+    }));
+  }
+
+  return {
+    store,
+    getAsset: index.getAsset,
+    refreshAssets: coalesceRuns(() =>
+      synchronizeAssets().catch(() => {
+        store.setState({ assets: index.getAssets(), listingStatus: "failed" });
+      }),
+    ),
+    async importFile(fileUri, details) {
+      const asset = await device.media.createAsset(fileUri);
+      overrides.setDetails(asset, details);
+      addAssets([asset]);
+      publishAssets();
+      return { ...asset, ...details };
+    },
+    removeAssets,
+  };
+}
