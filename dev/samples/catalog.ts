@@ -124,7 +124,7 @@ export interface Clip extends RelativeDay {
 }
 
 // Each file in clips/ is a slow zoom into a drawing from scenes/, encoded once with ffmpeg: the
-// zoompan filter (480p, 24 fps), then -c:v libx264 -crf 30 -pix_fmt yuv420p -movflags +faststart.
+// zoompan filter (480p, 24 fps), then libx264 in yuv420p at CRF 29 or 30, with +faststart.
 export const CLIPS: Clip[] = [
   { daysAgo: 1, hour: 17, filename: "sea.mp4", albumName: "Camera" },
   { daysAgo: 12, hour: 10, filename: "forest.mp4", albumName: "Camera" },
