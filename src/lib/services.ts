@@ -2,10 +2,14 @@ import type { Device } from "../device/device";
 import { createCoreServices } from "./core-services";
 import type { CoreServices } from "./core-services";
 import { watchLibrary } from "./library/watch-library";
+import type { ReadonlyStore } from "./store";
+import { watchToday } from "./today";
 
 /** The app's logic and state, with no user interface. */
 export interface Services extends CoreServices {
-  /** Removes every device listener. */
+  /** The first instant of the current local day. */
+  today: ReadonlyStore<number>;
+  /** Removes every device listener and timer. */
   stopServices: () => void;
 }
 
@@ -16,13 +20,16 @@ export async function startServices(device: Device): Promise<Services> {
   void core.library.refreshAssets();
   void core.temporaryFiles.sweepFiles();
 
+  const today = watchToday(device.system);
   const subscriptions = [
+    today.unsubscribe,
     watchLibrary(device, core.library),
     device.system.addAppStateListener(() => void core.flushValues()),
   ];
 
   return {
     ...core,
+    today: today.store,
     stopServices: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
   };
 }

@@ -1,0 +1,120 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+
+import { formatDate } from "../../lib/format/dates";
+import { formatDuration } from "../../lib/format/quantities";
+import { getTileAspectRatio } from "../../lib/grid/grid-layout";
+import type { MediaItem } from "../../lib/grid/media-item";
+import type { Selection } from "../../lib/grid/selection";
+import { Icon } from "../controls/Icon";
+import { Text } from "../controls/Text";
+import { Touchable } from "../controls/Touchable";
+import { useServices } from "../hooks/use-services";
+import { radius, size, space } from "../theme/metrics";
+import { onPhotoColors } from "../theme/palettes";
+import { createThemedStyles } from "../theme/themed-styles";
+import { SelectionCheck } from "./SelectionCheck";
+import { Thumbnail } from "./Thumbnail";
+import type { ThumbnailSource } from "./thumbnail-source";
+import { LONG_PRESS_MS } from "./use-grid-gesture";
+
+const SELECT_ACTIONS = [{ name: "longpress", label: "Select" }];
+
+/** The tile settings that a whole grid shares. Each keeps its identity between renders. */
+export interface TileOptions<Item extends MediaItem> {
+  thumbnailSource: ThumbnailSource<Item>;
+  selection: Selection<Item>;
+  onOpenItem: (item: Item) => void;
+  /** Returns a short text for the tile's top leading corner, such as a file size. */
+  getCaption?: (item: Item) => string;
+}
+
+interface TileProps<Item extends MediaItem> extends TileOptions<Item> {
+  item: Item;
+  height: number;
+}
+
+export function Tile<Item extends MediaItem>({
+  item,
+  height,
+  thumbnailSource,
+  selection,
+  onOpenItem,
+  getCaption,
+}: TileProps<Item>): ReactNode {
+  const styles = useStyles();
+  const isFavorite = useStore(useServices().favorites.store, (assetIds) => assetIds.has(item.id));
+  const isSelecting = useStore(selection.store, (state) => state.isActive);
+  const isSelected = useStore(selection.store, (state) => state.selectedIds.has(item.id));
+  const duration = item.mediaType === "video" ? formatDuration(item.duration) : undefined;
+  const caption = getCaption?.(item);
+  const labelParts = [
+    item.filename,
+    duration && `video ${duration}`,
+    formatDate(item.creationTime),
+    caption,
+    isFavorite && "favorite",
+    isSelected && "selected",
+  ];
+
+  return (
+    <Touchable
+      testID="tile"
+      aria-label={labelParts.filter(Boolean).join(", ")}
+      accessibilityActions={SELECT_ACTIONS}
+      onAccessibilityAction={() => selection.toggleItems([item])}
+      delayLongPress={LONG_PRESS_MS}
+      onLongPress={() => selection.selectItems([item])}
+      onPress={() => (isSelecting ? selection.toggleItems([item]) : onOpenItem(item))}
+      style={[styles.tile, { width: getTileAspectRatio(item) * height, height }]}
+    >
+      <Thumbnail item={item} source={thumbnailSource} />
+      {isSelected && <View style={styles.selectedOverlay} />}
+      {caption !== undefined && (
+        <Text variant="caption" numberOfLines={1} style={[styles.label, styles.caption]}>
+          {caption}
+        </Text>
+      )}
+      {duration !== undefined && (
+        <Text variant="caption" numberOfLines={1} style={[styles.label, styles.duration]}>
+          {duration}
+        </Text>
+      )}
+      {isFavorite && (
+        <View style={styles.favorite}>
+          <Icon name="heart" size={space.md} color={onPhotoColors.foreground} />
+        </View>
+      )}
+      {isSelecting && <SelectionCheck isSelected={isSelected} isOnPhoto />}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((palette) => ({
+  tile: { overflow: "hidden", backgroundColor: palette.placeholder },
+  selectedOverlay: {
+    ...StyleSheet.absoluteFill,
+    backgroundColor: onPhotoColors.faintBackground,
+    borderColor: palette.text,
+    borderWidth: 2 * size.border,
+  },
+  label: {
+    position: "absolute",
+    paddingHorizontal: space.xs,
+    overflow: "hidden",
+    color: onPhotoColors.foreground,
+    backgroundColor: onPhotoColors.background,
+    borderRadius: radius.detail,
+  },
+  caption: { top: space.xs, start: space.xs },
+  duration: { bottom: space.xs, end: space.xs },
+  favorite: {
+    position: "absolute",
+    bottom: space.xs,
+    start: space.xs,
+    padding: space.xs / 2,
+    backgroundColor: onPhotoColors.background,
+    borderRadius: radius.detail,
+  },
+}));

@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { Text } from "../controls/Text";
+import { radius, size, space } from "../theme/metrics";
+import { Overlay } from "./Overlay";
+
+interface DialogProps {
+  title: string;
+  onDismiss: () => void;
+  buttons: ReactNode;
+  children: ReactNode;
+}
+
+/** A centered dialog with custom content. For plain questions use `services.dialogs`. */
+export function Dialog({ title, onDismiss, buttons, children }: DialogProps): ReactNode {
+  return (
+    <Overlay
+      label={title}
+      onDismiss={onDismiss}
+      containerStyle={styles.container}
+      surfaceStyle={styles.surface}
+    >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        {children}
+        <View style={styles.buttons}>{buttons}</View>
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { padding: space.page },
+  surface: { maxWidth: size.maxCardWidth, borderRadius: radius.container },
+  content: { gap: space.md, padding: space.xl },
+  buttons: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    gap: space.sm,
+    marginTop: space.sm,
+  },
+});
