@@ -1,0 +1,42 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactNode } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+import { useStore } from "zustand";
+
+import { FavoritesSegment } from "./src/features/library/FavoritesSegment";
+import { LibraryScreen } from "./src/features/library/LibraryScreen";
+import type { LibrarySegment } from "./src/features/library/LibraryScreen";
+import { PhotosSegment } from "./src/features/library/PhotosSegment";
+import { useServices } from "./src/kit/hooks/use-services";
+import type { RouteParams } from "./src/kit/routes";
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+const LIBRARY_SEGMENTS: readonly LibrarySegment[] = [
+  { label: "Photos", renderContent: (selection) => <PhotosSegment selection={selection} /> },
+  { label: "Favorites", renderContent: (selection) => <FavoritesSegment selection={selection} /> },
+];
+
+/** `getComponent` with `require` defers evaluating a screen's modules until it is first opened. */
+export function Routes(): ReactNode {
+  const accessLevel = useStore(useServices().library.store, (state) => state.access?.level);
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }}
+    >
+      {accessLevel === "full" || accessLevel === "limited" ? (
+        <Stack.Screen name="Library">
+          {() => <LibraryScreen segments={LIBRARY_SEGMENTS} />}
+        </Stack.Screen>
+      ) : (
+        <Stack.Screen
+          name="Onboarding"
+          getComponent={() =>
+            require("./src/features/onboarding/OnboardingScreen").OnboardingScreen
+          }
+        />
+      )}
+    </Stack.Navigator>
+  );
+}

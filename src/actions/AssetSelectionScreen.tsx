@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+import { useStore } from "zustand";
+
+import type { MediaRef } from "../device/media";
+import type { ScreenLayoutProps } from "../kit/layout/Screen";
+import { SelectionScreen } from "../kit/layout/SelectionScreen";
+import { Toolbar } from "../kit/layout/Toolbar";
+import type { Selection } from "../lib/grid/selection";
+import type { CommandTarget } from "./command-target";
+import { useFavoriteCommand } from "./use-favorite-command";
+
+export interface AssetSelectionProps {
+  selection: Selection<MediaRef>;
+}
+
+function AssetToolbar({ selection }: AssetSelectionProps): ReactNode {
+  const target: CommandTarget = {
+    assetIds: useStore(selection.store, (state) => state.selectedIds),
+    getAssets: selection.getSelectedItems,
+    onAccepted: selection.exitSelection,
+  };
+  const commands = [useFavoriteCommand(target)];
+  const isDisabled = target.assetIds.size === 0;
+  return <Toolbar commands={commands.map((command) => ({ ...command, isDisabled }))} />;
+}
+
+/** The frame of every screen that lists library assets. It offers the selection commands. */
+export function AssetSelectionScreen(props: ScreenLayoutProps & AssetSelectionProps): ReactNode {
+  return (
+    <SelectionScreen {...props} selectionToolbar={<AssetToolbar selection={props.selection} />} />
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { useStore } from "zustand";
+
+import { Button } from "../../kit/controls/Button";
+import { useServices } from "../../kit/hooks/use-services";
+import { Banner } from "../../kit/layout/Banner";
+import { requestFullAccess, selectMoreAssets } from "../../lib/library/media-access";
+
+/** Explains why the library may be incomplete. */
+export function LibraryBanners(): ReactNode {
+  const services = useServices();
+  const { library } = services;
+  const isLimited = useStore(library.store, (state) => state.access?.level === "limited");
+  const hasFailed = useStore(library.store, (state) => state.listingStatus === "failed");
+  return (
+    <>
+      {isLimited && (
+        <Banner message="Glassine sees only the photos you selected.">
+          <Button
+            variant="bare"
+            label="Select more"
+            onPress={() => void selectMoreAssets(services)}
+          />
+          <Button
+            variant="bare"
+            label="Allow all"
+            onPress={() => void requestFullAccess(services)}
+          />
+        </Banner>
+      )}
+      {hasFailed && (
+        <Banner color="danger" message="The phone didn't list all your photos.">
+          <Button variant="bare" label="Try again" onPress={() => void library.refreshAssets()} />
+        </Banner>
+      )}
+    </>
+  );
+}
