@@ -105,7 +105,10 @@ export function createControls(world: World): PhoneControls {
       }),
     setWallClock: (time) => settings.update({ wallClockOffsetMs: time.valueOf() - Date.now() }),
 
-    setFreeBytes: (freeBytes) => disk.setFreeBytes(freeBytes),
+    setFreeBytes: (freeBytes) => {
+      disk.setFreeBytes(freeBytes);
+      world.events.emit("settings");
+    },
     clearAppData: () => {
       disk.deleteEntry(disk.appDirectory);
       if (os === "android") disk.deleteEntry(disk.keychainDirectory);

@@ -17,7 +17,7 @@ import { isInCloud } from "./library/asset-files";
 import { readMediaMetadata } from "./library/metadata";
 import { type Bitmap, openBitmap, renderBitmap } from "./pictures/bitmap";
 import { generateImage } from "./pictures/generate-image";
-import { convertForBrowser, openImage } from "./pictures/open-image";
+import { convertToJpeg, needsConversion, openImage } from "./pictures/open-image";
 import type { Disk } from "./world/disk";
 import { writeFileAtomically } from "./world/json-file";
 import { parseAssetId } from "./world/uris";
@@ -117,7 +117,9 @@ export function createFakeImaging(world: World): Imaging {
     createDataUri: async (imageBytes, mimeType) => {
       const bytes = toBuffer(imageBytes);
       // A phone does not decode here, so a damaged file fails later, in the image view.
-      const jpegBytes = await convertForBrowser(bytes).catch(() => null);
+      const jpegBytes = needsConversion(bytes)
+        ? await convertToJpeg(bytes).catch(() => null)
+        : null;
       return jpegBytes
         ? `data:image/jpeg;base64,${jpegBytes.toString("base64")}`
         : `data:${mimeType};base64,${bytes.toString("base64")}`;

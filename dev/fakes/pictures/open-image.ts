@@ -21,8 +21,11 @@ export async function openImage(bytes: Buffer): Promise<Sharp> {
   return openBitmap({ pixels: data, width, height, channels: 4 }).removeAlpha();
 }
 
-/** Converts a format that phones display and browsers do not to JPEG. Returns null for others. */
-export async function convertForBrowser(bytes: Buffer): Promise<Buffer | null> {
-  if (!isHeic(bytes) && !isTiff(bytes)) return null;
+/** True for the formats that phones display and browsers do not. */
+export function needsConversion(bytes: Buffer): boolean {
+  return isHeic(bytes) || isTiff(bytes);
+}
+
+export async function convertToJpeg(bytes: Buffer): Promise<Buffer> {
   return (await openImage(bytes)).jpeg({ quality: 90 }).toBuffer();
 }

@@ -3,7 +3,7 @@ import type { AppState, OperatingSystem } from "../../../src/device/system";
 /** Derives the app state from the user's app switching and the system prompts that are open. */
 export class Lifecycle {
   appState: AppState = "active";
-  private isSwitchedAway = false;
+  isSwitchedAway = false;
   private openPromptCount = 0;
 
   constructor(

@@ -1,0 +1,26 @@
+import { registerRootComponent } from "expo";
+
+import { App } from "../../App";
+import { DEVICE_SOCKET_PATH } from "../rpc/protocol";
+import { createBrowserDevice } from "./browser-device";
+import { openSocket } from "./connect-rpc";
+import { showSystemDialog } from "./show-system-dialog";
+
+async function offerRestart(): Promise<void> {
+  const message = "Glassine was closed: the dev host stopped, or another tab opened the app.";
+  await showSystemDialog({ kind: "settings", message, buttons: ["Open"], options: [] });
+  location.reload();
+}
+
+export async function mountApp(): Promise<void> {
+  const socket = await openSocket(DEVICE_SOCKET_PATH);
+  socket.addEventListener("close", () => void offerRestart());
+  const device = await createBrowserDevice(socket);
+  // A phone opens no context menu on a long press, and drags no image out of a page.
+  for (const eventName of ["contextmenu", "dragstart"]) {
+    addEventListener(eventName, (event) => {
+      if (event.target instanceof HTMLImageElement) event.preventDefault();
+    });
+  }
+  registerRootComponent(() => <App device={device} />);
+}
