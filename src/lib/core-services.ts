@@ -1,4 +1,8 @@
 import type { Device } from "../device/device";
+import { createAssetCaches } from "./cleaner/asset-caches";
+import type { AssetCaches } from "./cleaner/asset-caches";
+import { createKeptCopies } from "./cleaner/kept-copies";
+import type { KeptCopies } from "./cleaner/kept-copies";
 import { createDialogs } from "./feedback/dialogs";
 import type { Dialogs } from "./feedback/dialogs";
 import { createStatus } from "./feedback/status";
@@ -34,6 +38,8 @@ export interface CoreServices {
   library: Library;
   assetLists: AssetLists;
   assetOverrides: AssetOverrides;
+  assetCaches: AssetCaches;
+  keptCopies: KeptCopies;
   assetTables: readonly AssetTable[];
   favorites: Favorites;
   albums: Albums;
@@ -54,10 +60,13 @@ export function createCoreServices(device: Device): CoreServices {
   const albums = createAlbums(dependencies, albumItems);
   const trash = createTrash(dependencies);
   const assetOverrides = createAssetOverrides(dependencies);
-  const assetTables = [favorites, albumItems, trash, assetOverrides];
+  const assetCaches = createAssetCaches(device);
+  const keptCopies = createKeptCopies(dependencies);
+  const persistedTables = [favorites, albumItems, trash, assetOverrides, keptCopies];
+  const assetTables = [...persistedTables, assetCaches];
   const absentAssets = createAbsentAssets(dependencies, assetTables);
   const library = createLibrary(device, assetOverrides, absentAssets);
-  const persistedValues = [settings, albums, absentAssets, ...assetTables];
+  const persistedValues = [settings, albums, absentAssets, ...persistedTables];
 
   return {
     device,
@@ -68,6 +77,8 @@ export function createCoreServices(device: Device): CoreServices {
     library,
     assetLists: createAssetLists({ library, favorites, trash, albumItems }),
     assetOverrides,
+    assetCaches,
+    keptCopies,
     assetTables,
     favorites,
     albums,
@@ -77,7 +88,7 @@ export function createCoreServices(device: Device): CoreServices {
       await Promise.all(persistedValues.map((value) => value.load()));
     },
     async flushValues() {
-      await Promise.allSettled(persistedValues.map((value) => value.flush()));
+      await Promise.allSettled([...persistedValues, assetCaches].map((value) => value.flush()));
     },
   };
 }

@@ -1,0 +1,69 @@
+import type { MediaRef } from "../../device/media";
+import { isCancellation, throwIfCancelled } from "../async/cancellation";
+import type { CoreServices } from "../core-services";
+import type { JobContext } from "../feedback/status";
+import { hashFile } from "../files/file-io";
+import { formatNumber } from "../format/quantities";
+import { getIds } from "../grid/media-item";
+import { visitInSlices } from "./sliced-loop";
+
+/** Resolves to null when the asset is gone, unreadable or only in iCloud. */
+async function hashCurrentFile(
+  { device, library }: CoreServices,
+  assetId: string,
+  signal: AbortSignal,
+): Promise<string | null> {
+  try {
+    const asset = library.getAsset(assetId);
+    if (!asset || (await device.media.findExistingIds([assetId])).length === 0) return null;
+    const file = await device.media.getAssetFile(asset);
+    return file && (await hashFile(device, file.uri, { signal }));
+  } catch (error) {
+    if (isCancellation(error)) throw error;
+    return null;
+  }
+}
+
+async function compareWithKeptCopies(
+  core: CoreServices,
+  duplicates: readonly MediaRef[],
+  deletedIds: ReadonlySet<string>,
+  { signal, reportProgress }: JobContext,
+): Promise<MediaRef[]> {
+  const keptHashes = new Map<string, string | null>();
+  const lastCopies: MediaRef[] = [];
+
+  async function hasKeptCopy(duplicate: MediaRef): Promise<boolean> {
+    const keptId = core.keptCopies.store.getState().get(duplicate.id);
+    if (!keptId || deletedIds.has(keptId) || core.trash.store.getState().has(keptId)) return false;
+    if (!keptHashes.has(keptId))
+      keptHashes.set(keptId, await hashCurrentFile(core, keptId, signal));
+    const keptHash = keptHashes.get(keptId);
+    return keptHash !== null && keptHash === (await hashCurrentFile(core, duplicate.id, signal));
+  }
+
+  await visitInSlices(core.device.system, duplicates, async (duplicate, index) => {
+    const position = `${formatNumber(index + 1)} of ${formatNumber(duplicates.length)}`;
+    reportProgress(`Checking kept copies: ${position}`, index / duplicates.length);
+    if (!(await hasKeptCopy(duplicate))) lastCopies.push(duplicate);
+    throwIfCancelled(signal);
+  });
+  return lastCopies;
+}
+
+/**
+ * Resolves to those of `assets` that were trashed as duplicates and whose kept copy is gone,
+ * different, in Trash or among `assets`. It hashes the files again, because Android reports no
+ * edits. Shows its progress in the status line, and rejects only when the user cancels there.
+ */
+export async function findLastCopies(
+  core: CoreServices,
+  assets: readonly MediaRef[],
+): Promise<MediaRef[]> {
+  const keptIds = core.keptCopies.store.getState();
+  const duplicates = assets.filter((asset) => keptIds.has(asset.id));
+  if (duplicates.length === 0) return [];
+  return core.status.runJob("Checking kept copies", (job) =>
+    compareWithKeptCopies(core, duplicates, new Set(getIds(assets)), job),
+  );
+}

@@ -1,0 +1,21 @@
+import type { System } from "../../device/system";
+import { createTimeSlicer } from "../async/time-slice";
+
+/** Without a JIT an `await` costs more than a cache lookup, so synchronous visits share one. */
+const ITEMS_PER_TIME_CHECK = 32;
+
+/** Visits `items` in order, awaits each visit that returns a promise, and yields per time slice. */
+export async function visitInSlices<Item>(
+  system: System,
+  items: Iterable<Item>,
+  visitItem: (item: Item, index: number) => Promise<void> | void,
+): Promise<void> {
+  const yieldIfDue = createTimeSlicer(system);
+  let index = 0;
+  for (const item of items) {
+    const visit = visitItem(item, index);
+    index += 1;
+    if (visit) await visit;
+    if (visit || index % ITEMS_PER_TIME_CHECK === 0) await yieldIfDue();
+  }
+}
