@@ -1,0 +1,91 @@
+import { createZeroPatch, NO_FINDING, readInteger, UNPATCHABLE_FINDING } from "./finding";
+import type { Detector, Patch, TextReader } from "./finding";
+
+const SIZE_BYTES = 4;
+const HEADER_BYTES = 8;
+const LARGE_HEADER_BYTES = 16;
+const MAX_LOCATION_BOX_BYTES = 1024;
+/** The header, version, flags and entry count of a "keys" box. */
+const KEYS_HEADER_BYTES = 16;
+/** The headers of a metadata item and its "data" box, then the value's type and locale. */
+const ITEM_HEADER_BYTES = 24;
+const ISO_6709_PATTERN = /[+-]\d+(?:\.\d+)?[+-]\d+/;
+
+/** A box of an MP4 or QuickTime file. `start` and `end` include its header. */
+interface Box {
+  type: string;
+  start: number;
+  end: number;
+}
+
+/** Resolves to null when no valid box header is at `start`. */
+async function readBox(reader: TextReader, start: number): Promise<Box | null> {
+  if (start < 0) return null;
+  const header = await reader.readText(start, LARGE_HEADER_BYTES);
+  let byteCount = readInteger(header, 0, SIZE_BYTES);
+  if (byteCount === 0) byteCount = reader.sizeBytes - start;
+  else if (byteCount === 1) byteCount = readInteger(header, HEADER_BYTES, 8);
+  const end = Math.min(start + byteCount, reader.sizeBytes);
+  const type = header.slice(SIZE_BYTES, HEADER_BYTES);
+  return byteCount >= HEADER_BYTES ? { type, start, end } : null;
+}
+
+/** Lists consecutive boxes from `start` to `end`, or up to the first invalid header. */
+export async function listBoxes(reader: TextReader, start: number, end: number): Promise<Box[]> {
+  const boxes: Box[] = [];
+  let offset = start;
+  while (offset + HEADER_BYTES <= end) {
+    const box = await readBox(reader, offset);
+    if (!box) break;
+    boxes.push(box);
+    offset = box.end;
+  }
+  return boxes;
+}
+
+function readBoxText(reader: TextReader, box: Box): Promise<string> {
+  return reader.readText(box.start, Math.min(box.end - box.start, MAX_LOCATION_BOX_BYTES));
+}
+
+/** Android and older iPhones write "©xyz", and FFmpeg writes "loci". Both become "free" boxes. */
+export const userDataDetector: Detector = {
+  signatures: ["\xA9xyz", "loci\0\0\0\0"],
+  async inspectBlock(reader, offset) {
+    const box = await readBox(reader, offset - SIZE_BYTES);
+    if (!box || box.end - box.start > MAX_LOCATION_BOX_BYTES) return NO_FINDING;
+    const position = ISO_6709_PATTERN.exec(await readBoxText(reader, box))?.[0] ?? "";
+    return {
+      hasCoordinates: box.type === "loci" || /[1-9]/.test(position),
+      patches: [{ offset, text: "free".padEnd(box.end - offset, "\0") }],
+    };
+  },
+};
+
+/** iPhones name each value in a "keys" box, and store it under the key's number in an "ilst" box. */
+export const metadataKeysDetector: Detector = {
+  signatures: ["keys\0\0\0\0"],
+  async inspectBlock(reader, offset) {
+    const keysBox = await readBox(reader, offset - SIZE_BYTES);
+    if (!keysBox) return NO_FINDING;
+    const keys = await listBoxes(reader, keysBox.start + KEYS_HEADER_BYTES, keysBox.end);
+    const locationKeyNumbers = new Set<number>();
+    const patches: Patch[] = [];
+    for (const [index, key] of keys.entries()) {
+      const wordIndex = (await readBoxText(reader, key)).indexOf("location");
+      if (wordIndex < 0) continue;
+      locationKeyNumbers.add(index + 1);
+      // An item list may not contain "free" boxes, so the key gets another name of equal length.
+      patches.push({ offset: key.start + wordIndex, text: "redacted" });
+    }
+    if (locationKeyNumbers.size === 0) return NO_FINDING;
+
+    const listBox = await readBox(reader, keysBox.end);
+    if (listBox?.type !== "ilst") return UNPATCHABLE_FINDING;
+    for (const item of await listBoxes(reader, listBox.start + HEADER_BYTES, listBox.end)) {
+      if (!locationKeyNumbers.has(readInteger(item.type, 0, item.type.length))) continue;
+      const valueStart = item.start + ITEM_HEADER_BYTES;
+      patches.push(createZeroPatch(valueStart, item.end - valueStart));
+    }
+    return { hasCoordinates: true, patches };
+  },
+};
