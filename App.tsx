@@ -13,6 +13,7 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { useStore } from "zustand";
 
 import { Routes } from "./routes";
+import { AlbumPickerHost } from "./src/actions/albums/AlbumPickerHost";
 import type { Device } from "./src/device/device";
 import { ServicesContext } from "./src/kit/hooks/use-services";
 import { DialogHost } from "./src/kit/overlays/DialogHost";
@@ -59,6 +60,7 @@ function AppContent({ services }: { services: Services }): ReactNode {
             <PaperProvider theme={theme}>
               <StatusBar style="auto" />
               <Routes />
+              <AlbumPickerHost />
               <DialogHost />
             </PaperProvider>
           </NavigationContainer>

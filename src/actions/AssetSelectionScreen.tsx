@@ -7,7 +7,10 @@ import { SelectionScreen } from "../kit/layout/SelectionScreen";
 import { Toolbar } from "../kit/layout/Toolbar";
 import type { Selection } from "../lib/grid/selection";
 import type { CommandTarget } from "./command-target";
+import { useAddToAlbumCommand } from "./use-add-to-album-command";
 import { useFavoriteCommand } from "./use-favorite-command";
+import { useShareCommand } from "./use-share-command";
+import { useTrashCommand } from "./use-trash-command";
 
 export interface AssetSelectionProps {
   selection: Selection<MediaRef>;
@@ -19,7 +22,12 @@ function AssetToolbar({ selection }: AssetSelectionProps): ReactNode {
     getAssets: selection.getSelectedItems,
     onAccepted: selection.exitSelection,
   };
-  const commands = [useFavoriteCommand(target)];
+  const commands = [
+    useFavoriteCommand(target),
+    useAddToAlbumCommand(target),
+    useShareCommand(target),
+    useTrashCommand(target),
+  ];
   const isDisabled = target.assetIds.size === 0;
   return <Toolbar commands={commands.map((command) => ({ ...command, isDisabled }))} />;
 }

@@ -2,11 +2,17 @@ import type { Device } from "../device/device";
 import { createCoreServices } from "./core-services";
 import type { CoreServices } from "./core-services";
 import { watchLibrary } from "./library/watch-library";
+import { createAlbumPicker } from "./organize/album-picker";
+import type { AlbumPicker } from "./organize/album-picker";
+import { createAssetSharing } from "./sharing/asset-sharing";
+import type { AssetSharing } from "./sharing/asset-sharing";
 import type { ReadonlyStore } from "./store";
 import { watchToday } from "./today";
 
 /** The app's logic and state, with no user interface. */
 export interface Services extends CoreServices {
+  albumPicker: AlbumPicker;
+  assetSharing: AssetSharing;
   /** The first instant of the current local day. */
   today: ReadonlyStore<number>;
   /** Removes every device listener and timer. */
@@ -29,6 +35,8 @@ export async function startServices(device: Device): Promise<Services> {
 
   return {
     ...core,
+    albumPicker: createAlbumPicker(),
+    assetSharing: createAssetSharing(core),
     today: today.store,
     stopServices: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
   };

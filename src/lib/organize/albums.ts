@@ -15,6 +15,8 @@ const userAlbumSchema = z.object({
 
 export type UserAlbum = z.infer<typeof userAlbumSchema>;
 
+export type NamedAlbum = Pick<UserAlbum, "id" | "name">;
+
 export interface Albums extends Persisted<readonly UserAlbum[]> {
   createAlbum: (name: string) => Promise<UserAlbum>;
   updateAlbum: (

@@ -1,0 +1,23 @@
+import type { CoreServices } from "../core-services";
+import { formatCount, formatNumber } from "../format/quantities";
+
+/** Asks for confirmation, trashes the assets and offers Undo. Resolves to false when cancelled. */
+export async function requestMoveToTrash(
+  { dialogs, status, trash }: Pick<CoreServices, "dialogs" | "status" | "trash">,
+  assetIds: readonly string[],
+): Promise<boolean> {
+  const itemCount = formatCount(assetIds.length);
+  const isConfirmed = await dialogs.requestConfirmation({
+    title: `Move ${itemCount} to Trash?`,
+    message: "Items stay in Trash until you restore or delete them.",
+    confirmLabel: `Move ${formatNumber(assetIds.length)} to Trash`,
+  });
+  if (!isConfirmed) return false;
+
+  trash.trashAssets(assetIds);
+  status.showMessage(`${itemCount} moved to Trash`, {
+    label: "Undo",
+    onPress: () => trash.restoreAssets(assetIds),
+  });
+  return true;
+}
