@@ -8,11 +8,14 @@ import { createAssetSharing } from "./sharing/asset-sharing";
 import type { AssetSharing } from "./sharing/asset-sharing";
 import type { ReadonlyStore } from "./store";
 import { watchToday } from "./today";
+import { createVault } from "./vault/vault";
+import type { Vault } from "./vault/vault";
 
 /** The app's logic and state, with no user interface. */
 export interface Services extends CoreServices {
   albumPicker: AlbumPicker;
   assetSharing: AssetSharing;
+  vault: Vault;
   /** The first instant of the current local day. */
   today: ReadonlyStore<number>;
   /** Removes every device listener and timer. */
@@ -26,9 +29,13 @@ export async function startServices(device: Device): Promise<Services> {
   void core.library.refreshAssets();
   void core.temporaryFiles.sweepFiles();
 
+  const vault = createVault(core);
+  await vault.startVault();
+
   const today = watchToday(device.system);
   const subscriptions = [
     today.unsubscribe,
+    vault.stopVault,
     watchLibrary(device, core.library),
     device.system.addAppStateListener(() => void core.flushValues()),
   ];
@@ -37,6 +44,7 @@ export async function startServices(device: Device): Promise<Services> {
     ...core,
     albumPicker: createAlbumPicker(),
     assetSharing: createAssetSharing(core),
+    vault,
     today: today.store,
     stopServices: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
   };
