@@ -1,0 +1,47 @@
+import { useMemo } from "react";
+import type { ReactNode } from "react";
+
+import type { CommandTarget } from "../../actions/command-target";
+import { useFavoriteCommand } from "../../actions/use-favorite-command";
+import type { MediaRef } from "../../device/media";
+import type { Command } from "../../kit/controls/command";
+import { useAssetList } from "../../kit/hooks/use-asset-list";
+import { useAppNavigation } from "../../kit/routes";
+import type { RouteParams, ScreenProps } from "../../kit/routes";
+import { MediaViewer } from "../../kit/viewer/MediaViewer";
+import { useViewerPosition } from "../../kit/viewer/use-viewer-position";
+import { useAssetViewerSource } from "../../kit/viewer/viewer-source";
+
+/** Returns null for a video, which cannot be edited. */
+function useEditCommand(asset: MediaRef | undefined): Command | null {
+  const navigation = useAppNavigation();
+  if (asset?.mediaType !== "photo") return null;
+  return {
+    label: "Edit",
+    icon: "options-outline",
+    onPress: () => navigation.navigate("Editor", { assetId: asset.id }),
+  };
+}
+
+function AssetViewer({ source, assetId }: RouteParams["Viewer"]): ReactNode {
+  const position = useViewerPosition(useAssetList(source), assetId);
+  const viewerSource = useAssetViewerSource();
+  const asset = position.item;
+  const target = useMemo<CommandTarget>(
+    () => ({ assetIds: new Set(asset ? [asset.id] : []), getAssets: () => (asset ? [asset] : []) }),
+    [asset],
+  );
+  const commands = [useFavoriteCommand(target), useEditCommand(asset)];
+  return (
+    <MediaViewer
+      position={position}
+      source={viewerSource}
+      commands={commands.filter((command) => command !== null)}
+    />
+  );
+}
+
+/** Navigating to an open viewer replaces its parameters, and the key then shows the new asset. */
+export function ViewerScreen({ route }: ScreenProps<"Viewer">): ReactNode {
+  return <AssetViewer key={route.params.assetId} {...route.params} />;
+}

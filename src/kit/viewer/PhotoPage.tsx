@@ -1,0 +1,62 @@
+import { useEffect, useEffectEvent, useMemo, useState } from "react";
+import type { ReactNode } from "react";
+import { PixelRatio, View } from "react-native";
+
+import type { MediaItem } from "../../lib/grid/media-item";
+import { fitSize, getDetailResolution } from "../../lib/viewer/geometry";
+import type { Size } from "../../lib/viewer/geometry";
+import { useResolvedUri } from "../grid/thumbnail-source";
+import { ImageLayer, ThumbnailLayer } from "./ImageLayer";
+import { PageNotice, UNREADABLE_FILE_MESSAGE } from "./PageNotice";
+import type { ViewerSource } from "./viewer-source";
+
+interface PhotoPageProps<Item> {
+  item: Item;
+  source: ViewerSource<Item>;
+  viewport: Size;
+  /** Adds a sharper copy of the photo. */
+  isZoomed?: boolean;
+  /** Called once the photo has loaded or failed. */
+  onSettled?: () => void;
+}
+
+/** Shows the thumbnail until the photo has loaded. The parent has the `viewport` size and centers it. */
+export function PhotoPage<Item extends MediaItem>({
+  item,
+  source,
+  viewport,
+  isZoomed,
+  onSettled,
+}: PhotoPageProps<Item>): ReactNode {
+  const uri = useResolvedUri(useMemo(() => source.getPhotoUri(item), [source, item]));
+  const [imageStatus, setImageStatus] = useState<"loading" | "loaded" | "failed">("loading");
+  const status = uri === null ? "failed" : imageStatus;
+
+  const reportSettled = useEffectEvent(() => onSettled?.());
+  useEffect(() => {
+    if (status !== "loading") reportSettled();
+  }, [status]);
+
+  if (status === "failed") {
+    return <PageNotice title="Can't show this photo" message={UNREADABLE_FILE_MESSAGE} />;
+  }
+
+  const size = fitSize(item, viewport);
+  const detailResolution = getDetailResolution(item, size, PixelRatio.get());
+  return (
+    <View accessible role="img" aria-label={item.filename} style={size}>
+      {status === "loading" && <ThumbnailLayer item={item} source={source} size={size} />}
+      {uri && (
+        <ImageLayer
+          uri={uri}
+          size={size}
+          onLoad={() => setImageStatus("loaded")}
+          onError={() => setImageStatus("failed")}
+        />
+      )}
+      {uri && isZoomed && detailResolution > 1 && (
+        <ImageLayer uri={uri} size={size} resolution={detailResolution} />
+      )}
+    </View>
+  );
+}
