@@ -21,6 +21,7 @@ const LIBRARY_SEGMENTS: readonly LibrarySegment[] = [
 export function Routes(): ReactNode {
   const accessLevel = useStore(useServices().library.store, (state) => state.access?.level);
   const isMotionReduced = useReducedMotion();
+  const viewerOptions = { animation: isMotionReduced ? "none" : "fade" } as const;
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }}
@@ -37,6 +38,11 @@ export function Routes(): ReactNode {
           }
         />
       )}
+      <Stack.Screen
+        name="Viewer"
+        options={viewerOptions}
+        getComponent={() => require("./src/features/viewer/ViewerScreen").ViewerScreen}
+      />
     </Stack.Navigator>
   );
 }

@@ -2,7 +2,10 @@ import { useMemo } from "react";
 import type { ReactNode } from "react";
 
 import type { CommandTarget } from "../../actions/command-target";
+import { useAddToAlbumCommand } from "../../actions/use-add-to-album-command";
 import { useFavoriteCommand } from "../../actions/use-favorite-command";
+import { useShareCommand } from "../../actions/use-share-command";
+import { useTrashCommand } from "../../actions/use-trash-command";
 import type { MediaRef } from "../../device/media";
 import type { Command } from "../../kit/controls/command";
 import { useAssetList } from "../../kit/hooks/use-asset-list";
@@ -31,12 +34,19 @@ function AssetViewer({ source, assetId }: RouteParams["Viewer"]): ReactNode {
     () => ({ assetIds: new Set(asset ? [asset.id] : []), getAssets: () => (asset ? [asset] : []) }),
     [asset],
   );
-  const commands = [useFavoriteCommand(target), useEditCommand(asset)];
+  const commands = [
+    useFavoriteCommand(target),
+    useEditCommand(asset),
+    useShareCommand(target),
+    useTrashCommand(target),
+  ];
+  const menuCommands = [useAddToAlbumCommand(target)];
   return (
     <MediaViewer
       position={position}
       source={viewerSource}
       commands={commands.filter((command) => command !== null)}
+      menuCommands={menuCommands}
     />
   );
 }

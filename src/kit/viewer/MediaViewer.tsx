@@ -53,6 +53,7 @@ function ViewerContent<Item extends MediaItem>({
   const { player } = playback;
 
   useEffect(() => {
+    // oxlint-disable-next-line react/immutability -- expo-video controls a player by assignment.
     if (player) player.muted = isMuted;
   }, [player, isMuted]);
   useEffect(() => {

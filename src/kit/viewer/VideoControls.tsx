@@ -37,6 +37,7 @@ export function VideoControls({
   const time = Math.min(draggedTime ?? playedTime, duration);
 
   function seekTo(targetTime: number): void {
+    // oxlint-disable-next-line react/immutability -- expo-video controls a player by assignment.
     player.currentTime = targetTime;
     setPlayedTime(targetTime);
   }
