@@ -31,6 +31,7 @@ export type VaultTask<Result> = (job: VaultJob) => Promise<Result>;
 
 interface JobDependencies extends CoreServices, CatalogDependencies {
   createKey: () => Promise<VaultKey>;
+  onCommit: (entry: VaultEntry) => void;
 }
 
 /** Runs `task`, then drops the job's keys and deletes its partial and temporary files. */
@@ -59,7 +60,11 @@ export async function runVaultJob<Result>(
     openWriters.add(writer);
     return {
       ...writer,
-      commit: (description, options) => writer.commit(description, options).finally(untrackWriter),
+      async commit(description, options) {
+        const entry = await writer.commit(description, options).finally(untrackWriter);
+        dependencies.onCommit(entry);
+        return entry;
+      },
       abort: () => writer.abort().finally(untrackWriter),
     };
   }

@@ -13,6 +13,7 @@ import type { PendingHides } from "./pending-hides";
 import { createSharedSwitch } from "./shared-switch";
 import type { SharedSwitch } from "./shared-switch";
 import { createVaultDirectory } from "./vault-directory";
+import type { VaultEntry } from "./vault-entry";
 import { createVaultFlags } from "./vault-flags";
 import type { VaultFlags } from "./vault-flags";
 import { runVaultJob } from "./vault-job";
@@ -44,6 +45,8 @@ export interface Vault {
   lock: () => void;
   /** Needs no key. Includes Live Photo clips and the files of lost keys. */
   listItemIds: () => Promise<string[]>;
+  /** Changes whenever a job ends, also while the vault is locked. */
+  lastJob: ReadonlyStore<{ addedClipIds: readonly string[] }>;
   /** Rejects with code "VAULT_LOCKED" unless the vault is unlocked at the time of the call. */
   runJob: <Result>(task: VaultTask<Result>) => Promise<Result>;
   /** Like `runJob`, but a locked vault prompts for the job's keys and stays locked. */
@@ -56,6 +59,7 @@ export interface Vault {
 export function createVault(core: CoreServices): Vault {
   const { device, dialogs, settings, status } = core;
   const store = createStore<VaultState>(() => ({ lockState: "locked", session: null }));
+  const lastJob = createStore(() => ({ addedClipIds: [] as readonly string[] }));
   const directory = createVaultDirectory(device);
   const flags = createVaultFlags(core);
   const pendingHides = createPendingHides(core, directory);
@@ -113,10 +117,15 @@ export function createVault(core: CoreServices): Vault {
     task: VaultTask<Result>,
   ): Promise<Result> {
     const releaseKeepAwake = keepAwake.acquire();
+    const addedClipIds: string[] = [];
+    function onCommit({ id, details }: VaultEntry): void {
+      if (details.partOf) addedClipIds.push(id);
+    }
     try {
-      return await runVaultJob(dependencies, keys, task);
+      return await runVaultJob({ ...dependencies, onCommit }, keys, task);
     } finally {
       releaseKeepAwake();
+      lastJob.setState({ addedClipIds });
       await store.getState().session?.refreshItems();
     }
   }
@@ -136,6 +145,7 @@ export function createVault(core: CoreServices): Vault {
     lock,
     listItemIds: async () =>
       getIds(await pendingHides.listSettledFiles(await directory.listKeyIds())),
+    lastJob,
     runJob,
     async authenticateAndRunJob(method, task) {
       if (store.getState().session) return runJob(task);
