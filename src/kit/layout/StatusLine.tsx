@@ -52,7 +52,9 @@ function JobLine({ job }: { job: JobStatus }): ReactNode {
         <Text role="status" variant="note" style={styles.text}>
           {job.text}
         </Text>
-        <Button variant="bare" label="Cancel" onPress={() => job.controller.abort()} />
+        {job.isCancellable && (
+          <Button variant="bare" label="Cancel" onPress={() => job.controller.abort()} />
+        )}
       </View>
     </View>
   );

@@ -18,6 +18,7 @@ export interface JobStatus {
   /** From 0 to 1. */
   fraction: number;
   controller: AbortController;
+  isCancellable: boolean;
 }
 
 export interface JobContext {
@@ -39,7 +40,11 @@ export interface Status {
   showError: (text: string, action?: StatusAction) => void;
   dismissMessage: () => void;
   /** Shows progress and Cancel until `task` settles, and passes its result or error on. */
-  runJob: <Result>(text: string, task: (job: JobContext) => Promise<Result>) => Promise<Result>;
+  runJob: <Result>(
+    text: string,
+    task: (job: JobContext) => Promise<Result>,
+    options?: { isCancellable: boolean },
+  ) => Promise<Result>;
 }
 
 export function createStatus(): Status {
@@ -51,7 +56,7 @@ export function createStatus(): Status {
     const current = jobs.find((job) => job.controller === controller);
     if (!current || (current.text === text && current.fraction === fraction)) return;
     store.setState({
-      jobs: jobs.map((job) => (job === current ? { text, fraction, controller } : job)),
+      jobs: jobs.map((job) => (job === current ? { ...job, text, fraction } : job)),
     });
   }
 
@@ -60,11 +65,11 @@ export function createStatus(): Status {
     showMessage: (text, action) => store.setState({ message: { text, action, isError: false } }),
     showError: (text, action) => store.setState({ message: { text, action, isError: true } }),
     dismissMessage: () => store.setState({ message: null }),
-    async runJob(text, task) {
+    async runJob(text, task, { isCancellable } = { isCancellable: true }) {
       const controller = new AbortController();
       store.setState(({ jobs }) => ({
         message: null,
-        jobs: [...jobs, { text, fraction: 0, controller }],
+        jobs: [...jobs, { text, fraction: 0, controller, isCancellable }],
       }));
       try {
         return await task({
