@@ -22,9 +22,13 @@ function truncateToBytes(text: string, maxByteCount: number): string {
   return truncated;
 }
 
-/** Converts any text to one visible path segment that every file system accepts. */
-export function sanitizeFilename(filename: string): string {
+/**
+ * Converts any text to one visible path segment that every file system accepts. `stemSuffix` is
+ * inserted before the extension and is never truncated.
+ */
+export function sanitizeFilename(filename: string, stemSuffix = ""): string {
   const { stem, extension } = splitFilename(filename);
   const safeStem = stem.replace(FORBIDDEN_PATTERN, "_").replace(/^\./, "_");
-  return (truncateToBytes(safeStem, MAX_FILENAME_BYTES - extension.length) || "_") + extension;
+  const ending = stemSuffix + extension;
+  return (truncateToBytes(safeStem, MAX_FILENAME_BYTES - ending.length) || "_") + ending;
 }

@@ -1,18 +1,9 @@
 import { GCM_IV_BYTES, GCM_TAG_BYTES } from "../../device/crypto";
 import type { CryptoProvider } from "../../device/crypto";
 import { CodedError } from "../../device/errors";
+import { concatBytes } from "../bytes";
 
 export const GCM_OVERHEAD_BYTES = GCM_IV_BYTES + GCM_TAG_BYTES;
-
-export function concatBytes(...parts: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(parts.reduce((byteCount, part) => byteCount + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    bytes.set(part, offset);
-    offset += part.length;
-  }
-  return bytes;
-}
 
 /** Resolves to a fresh IV, the AES-256-GCM ciphertext and its tag, concatenated. */
 export async function encryptBytes(

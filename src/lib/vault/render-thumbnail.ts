@@ -1,6 +1,7 @@
 import type { Device } from "../../device/device";
 import type { ImageHandle } from "../../device/imaging";
 import type { MediaRef, MediaType } from "../../device/media";
+import { consumeFile, consumeImage } from "../files/disposal";
 import { readFile } from "../files/file-io";
 
 const MAX_THUMBNAIL_PIXELS = 512;
@@ -15,29 +16,6 @@ export interface RenderedThumbnail {
 }
 
 const NO_THUMBNAIL: RenderedThumbnail = { thumbnail: new Uint8Array(0) };
-
-async function consumeImage<Result>(
-  image: ImageHandle,
-  task: (image: ImageHandle) => Promise<Result>,
-): Promise<Result> {
-  try {
-    return await task(image);
-  } finally {
-    await image.release();
-  }
-}
-
-async function consumeFile<Result>(
-  device: Device,
-  fileUri: string,
-  task: (fileUri: string) => Promise<Result>,
-): Promise<Result> {
-  try {
-    return await task(fileUri);
-  } finally {
-    await device.files.deleteEntry(fileUri);
-  }
-}
 
 /** Releases `source`. */
 async function encodeThumbnail(device: Device, source: ImageHandle): Promise<RenderedThumbnail> {

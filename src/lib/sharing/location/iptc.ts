@@ -1,4 +1,4 @@
-import { readInteger } from "./finding";
+import { readInteger } from "../../metadata/text-reader";
 import type { Detector, Patch } from "./finding";
 
 /** The Photoshop resource type, the id of the IPTC resource, and an empty name. */

@@ -1,5 +1,7 @@
-import { createZeroPatch, NO_FINDING, readInteger, UNPATCHABLE_FINDING } from "./finding";
-import type { Detector, Patch, TextReader } from "./finding";
+import { readInteger } from "../../metadata/text-reader";
+import type { TextReader } from "../../metadata/text-reader";
+import { createZeroPatch, NO_FINDING, UNPATCHABLE_FINDING } from "./finding";
+import type { Detector, Patch } from "./finding";
 
 const SIZE_BYTES = 4;
 const HEADER_BYTES = 8;

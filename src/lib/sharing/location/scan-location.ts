@@ -2,9 +2,11 @@ import type { Device } from "../../../device/device";
 import type { FileReader } from "../../../device/files";
 import type { MediaType } from "../../../device/media";
 import { streamChunks } from "../../files/file-io";
+import { createTextReader } from "../../metadata/text-reader";
+import type { TextReader } from "../../metadata/text-reader";
 import { exifDetector } from "./exif";
 import { mergeFindings, UNPATCHABLE_FINDING } from "./finding";
-import type { Detector, Finding, Patch, TextReader } from "./finding";
+import type { Detector, Finding, Patch } from "./finding";
 import { iptcDetector } from "./iptc";
 import { listBoxes, metadataKeysDetector, userDataDetector } from "./movie";
 import { extendedXmpDetector, xmpDetector } from "./xmp";
@@ -122,11 +124,7 @@ export async function scanLocation(
   mediaType: MediaType,
   signal?: AbortSignal,
 ): Promise<LocationScan> {
-  const reader: TextReader = {
-    sizeBytes: fileReader.sizeBytes,
-    readText: async (offset, byteCount) =>
-      encoding.decodeLatin1(await fileReader.read(offset, byteCount)),
-  };
+  const reader = createTextReader(encoding, fileReader);
   const header = await reader.readText(0, HEADER_BYTES);
   const isVideo = mediaType === "video";
   if (isVideo && !MOVIE_PATTERN.test(header)) {

@@ -1,5 +1,7 @@
-import { createZeroPatch, NO_FINDING, readInteger, UNPATCHABLE_FINDING } from "./finding";
-import type { Detector, TextReader } from "./finding";
+import { readInteger } from "../../metadata/text-reader";
+import type { TextReader } from "../../metadata/text-reader";
+import { createZeroPatch, NO_FINDING, UNPATCHABLE_FINDING } from "./finding";
+import type { Detector } from "./finding";
 
 const PACKET_END = "</rdf:RDF>";
 /** A JPEG's packet fits the first size. Editing histories make others much longer. */
