@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { useStore } from "zustand";
 
+import { AlbumsSegment } from "./src/features/albums/AlbumsSegment";
 import { FavoritesSegment } from "./src/features/library/FavoritesSegment";
 import { LibraryScreen } from "./src/features/library/LibraryScreen";
 import type { LibrarySegment } from "./src/features/library/LibraryScreen";
@@ -14,6 +15,7 @@ const Stack = createNativeStackNavigator<RouteParams>();
 
 const LIBRARY_SEGMENTS: readonly LibrarySegment[] = [
   { label: "Photos", renderContent: (selection) => <PhotosSegment selection={selection} /> },
+  { label: "Albums", renderContent: () => <AlbumsSegment /> },
   { label: "Favorites", renderContent: (selection) => <FavoritesSegment selection={selection} /> },
 ];
 
@@ -38,6 +40,14 @@ export function Routes(): ReactNode {
           }
         />
       )}
+      <Stack.Screen
+        name="Album"
+        getComponent={() => require("./src/features/albums/AlbumScreen").AlbumScreen}
+      />
+      <Stack.Screen
+        name="AlbumAdd"
+        getComponent={() => require("./src/features/albums/AlbumAddScreen").AlbumAddScreen}
+      />
       <Stack.Screen
         name="Viewer"
         options={viewerOptions}

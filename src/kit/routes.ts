@@ -13,6 +13,7 @@ export type RouteParams = {
   Viewer: { source: AssetListSource; assetId: string };
   Editor: { assetId: string };
   Album: { source: Extract<AssetListSource, { albumId: string }> };
+  AlbumAdd: { albumId: string };
   Search: undefined;
   Trash: undefined;
   TrashViewer: { assetId: string };

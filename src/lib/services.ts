@@ -4,6 +4,8 @@ import type { CoreServices } from "./core-services";
 import { watchLibrary } from "./library/watch-library";
 import { createAlbumPicker } from "./organize/album-picker";
 import type { AlbumPicker } from "./organize/album-picker";
+import { createAlbumSummaries } from "./organize/album-summaries";
+import type { AlbumSummaries } from "./organize/album-summaries";
 import { createAssetSharing } from "./sharing/asset-sharing";
 import type { AssetSharing } from "./sharing/asset-sharing";
 import type { ReadonlyStore } from "./store";
@@ -14,6 +16,7 @@ import type { Vault } from "./vault/vault";
 /** The app's logic and state, with no user interface. */
 export interface Services extends CoreServices {
   albumPicker: AlbumPicker;
+  albumSummaries: AlbumSummaries;
   assetSharing: AssetSharing;
   vault: Vault;
   /** The first instant of the current local day. */
@@ -43,6 +46,7 @@ export async function startServices(device: Device): Promise<Services> {
   return {
     ...core,
     albumPicker: createAlbumPicker(),
+    albumSummaries: createAlbumSummaries(core),
     assetSharing: createAssetSharing(core),
     vault,
     today: today.store,

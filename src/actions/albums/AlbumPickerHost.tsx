@@ -9,10 +9,10 @@ import type { AlbumRequest } from "../../lib/organize/album-picker";
 import { AlbumCover } from "./AlbumCover";
 import { AlbumNameDialog } from "./AlbumNameDialog";
 import { AlbumRow } from "./AlbumRow";
-import { useAlbumSummaries } from "./use-album-summaries";
+import { useUserAlbums } from "./use-album-summaries";
 
 function AlbumPickerSheet({ onClose }: AlbumRequest): ReactNode {
-  const { userAlbums } = useAlbumSummaries();
+  const userAlbums = useUserAlbums();
   const [isCreating, setIsCreating] = useState(false);
 
   if (isCreating) {

@@ -1,80 +1,90 @@
 import type { MediaRef } from "../../device/media";
+import type { Unsubscribe } from "../../device/system";
+import type { CoreServices } from "../core-services";
+import { compareNewestFirst } from "../library/asset-index";
 import type { AssetListSource } from "../library/asset-lists";
-import type { IndexedAlbum } from "../library/device-albums";
-import type { MembersByAlbumId } from "./album-items";
+import { memoizeSelector } from "../memoize";
 import type { NamedAlbum, UserAlbum } from "./albums";
 
 export type AlbumSource = Extract<AssetListSource, { albumId: string }>;
 
-export interface AlbumSummary extends NamedAlbum {
-  source: AlbumSource;
+interface AlbumContent {
   itemCount: number;
   /** The chosen cover while it is a visible member, or else the newest visible member. */
-  cover: MediaRef | undefined;
-  chosenCoverId: string | null;
+  cover?: MediaRef;
 }
 
+export interface AlbumSummary extends NamedAlbum, AlbumContent {
+  source: AlbumSource;
+}
+
+/** Counts and covers, over visible assets only. Each list keeps its identity until it changes. */
 export interface AlbumSummaries {
   /** Most recently created first. */
-  userAlbums: AlbumSummary[];
+  getUserAlbums: () => readonly AlbumSummary[];
   /** Largest first. Albums with no visible asset are omitted. */
-  deviceAlbums: AlbumSummary[];
+  getDeviceAlbums: () => readonly AlbumSummary[];
+  /** Calls `listener` whenever an album or any list of assets may have changed. */
+  subscribe: (listener: () => void) => Unsubscribe;
 }
 
-interface SummaryInputs {
-  /** Newest first. */
-  visibleAssets: readonly MediaRef[];
-  userAlbums: readonly UserAlbum[];
-  membersByAlbumId: MembersByAlbumId;
-  deviceAlbums: readonly IndexedAlbum[];
+/** `assets` must be sorted newest first. */
+function countByAlbumId(assets: readonly MediaRef[]): Map<string | null, AlbumContent> {
+  const contentByAlbumId = new Map<string | null, AlbumContent>();
+  for (const asset of assets) {
+    const content = contentByAlbumId.get(asset.albumId);
+    if (content) content.itemCount += 1;
+    else contentByAlbumId.set(asset.albumId, { itemCount: 1, cover: asset });
+  }
+  return contentByAlbumId;
 }
 
-function createSummary(
-  kind: AlbumSource["kind"],
-  { id, name }: NamedAlbum,
-  chosenCoverId: string | null = null,
-): AlbumSummary {
-  return { id, name, source: { kind, albumId: id }, itemCount: 0, cover: undefined, chosenCoverId };
-}
+export function createAlbumSummaries(core: CoreServices): AlbumSummaries {
+  const { albumItems, albums, assetLists, library, trash } = core;
 
-function countAsset(summary: AlbumSummary, asset: MediaRef): void {
-  summary.itemCount += 1;
-  if (!summary.cover || asset.id === summary.chosenCoverId) summary.cover = asset;
-}
-
-/** Computes every album's count and cover in one pass over the visible assets. */
-export function summarizeAlbums(inputs: SummaryInputs): AlbumSummaries {
-  const summariesByAssetId = new Map<string, AlbumSummary[]>();
-  const summariesByDeviceAlbumId = new Map<string | null, AlbumSummary>();
-
-  function registerMembers(summary: AlbumSummary, assetIds: Iterable<string>): void {
+  function countMembers(assetIds: Iterable<string>): AlbumContent {
+    const trashTimes = trash.store.getState();
+    const content: AlbumContent = { itemCount: 0 };
     for (const assetId of assetIds) {
-      const summaries = summariesByAssetId.get(assetId);
-      if (summaries) summaries.push(summary);
-      else summariesByAssetId.set(assetId, [summary]);
+      const asset = library.getAsset(assetId);
+      if (!asset || trashTimes.has(assetId)) continue;
+      content.itemCount += 1;
+      if (!content.cover || compareNewestFirst(asset, content.cover) < 0) content.cover = asset;
     }
+    return content;
   }
 
-  const userAlbums: AlbumSummary[] = [];
-  for (const album of inputs.userAlbums) {
-    const summary = createSummary("userAlbum", album, album.coverAssetId);
-    registerMembers(summary, inputs.membersByAlbumId.get(album.id)?.keys() ?? []);
-    userAlbums.unshift(summary);
-  }
-  for (const album of inputs.deviceAlbums) {
-    const summary = createSummary("deviceAlbum", album);
-    registerMembers(summary, album.assetIds ?? []);
-    summariesByDeviceAlbumId.set(album.id, summary);
+  function summarizeUserAlbum({ id, name, coverAssetId }: UserAlbum): AlbumSummary {
+    const members = albumItems.getMembers(id);
+    const { itemCount, cover: newestMember } = countMembers(members.keys());
+    const chosenIds = coverAssetId !== null && members.has(coverAssetId) ? [coverAssetId] : [];
+    const cover = countMembers(chosenIds).cover ?? newestMember;
+    return { id, name, source: { kind: "userAlbum", albumId: id }, itemCount, cover };
   }
 
-  for (const asset of inputs.visibleAssets) {
-    const deviceSummary = summariesByDeviceAlbumId.get(asset.albumId);
-    if (deviceSummary) countAsset(deviceSummary, asset);
-    summariesByAssetId.get(asset.id)?.forEach((summary) => countAsset(summary, asset));
+  function summarizeDeviceAlbums(): AlbumSummary[] {
+    const contentByAlbumId = countByAlbumId(assetLists.getVisibleAssets());
+    const summaries: AlbumSummary[] = [];
+    for (const { id, name, assetIds } of library.store.getState().deviceAlbums) {
+      const content = assetIds ? countMembers(assetIds) : contentByAlbumId.get(id);
+      if (!content?.itemCount) continue;
+      summaries.push({ id, name, source: { kind: "deviceAlbum", albumId: id }, ...content });
+    }
+    return summaries.sort((first, second) => second.itemCount - first.itemCount);
   }
 
-  const deviceAlbums = [...summariesByDeviceAlbumId.values()]
-    .filter((summary) => summary.itemCount > 0)
-    .sort((first, second) => second.itemCount - first.itemCount);
-  return { userAlbums, deviceAlbums };
+  return {
+    getUserAlbums: memoizeSelector(
+      () => [assetLists.getVisibleAssets(), albums.store.getState(), albumItems.store.getState()],
+      () => albums.store.getState().map(summarizeUserAlbum).reverse(),
+    ),
+    getDeviceAlbums: memoizeSelector(
+      () => [assetLists.getVisibleAssets(), library.store.getState().deviceAlbums],
+      summarizeDeviceAlbums,
+    ),
+    subscribe(listener) {
+      const subscriptions = [assetLists.subscribe(listener), albums.store.subscribe(listener)];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
+  };
 }

@@ -27,6 +27,13 @@ export interface Albums extends Persisted<readonly UserAlbum[]> {
   deleteAlbum: (albumId: string) => void;
 }
 
+export function findAlbum<Album extends NamedAlbum>(
+  albums: readonly Album[],
+  albumId: string,
+): Album | undefined {
+  return albums.find((album) => album.id === albumId);
+}
+
 export function createAlbums(
   dependencies: PersistenceDependencies,
   albumItems: AlbumItems,

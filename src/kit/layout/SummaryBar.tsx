@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Text } from "../controls/Text";
+import { size, space } from "../theme/metrics";
+
+interface SummaryBarProps {
+  text: string;
+  /** Bare or icon buttons. */
+  children?: ReactNode;
+}
+
+/** The line above a grid that counts its items. Buttons do not change its height. */
+export function SummaryBar({ text, children }: SummaryBarProps): ReactNode {
+  return (
+    <View style={styles.bar}>
+      <Text variant="note" color="textSecondary" aria-live="polite" style={styles.text}>
+        {text}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: size.touchTarget,
+    paddingStart: space.page,
+    paddingEnd: space.page - space.md,
+  },
+  text: { flex: 1 },
+});
