@@ -8,12 +8,13 @@ import { useEffect, useState } from "react";
 import type { ReactNode } from "react";
 import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { PaperProvider } from "react-native-paper";
+import { PaperProvider, ThemeProvider } from "react-native-paper";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
 import { Routes } from "./routes";
 import { AlbumPickerHost } from "./src/actions/albums/AlbumPickerHost";
+import { AppSwitcherCover } from "./src/actions/vault/AppSwitcherCover";
 import type { Device } from "./src/device/device";
 import { ServicesContext } from "./src/kit/hooks/use-services";
 import { DialogHost } from "./src/kit/overlays/DialogHost";
@@ -63,6 +64,9 @@ function AppContent({ services }: { services: Services }): ReactNode {
               <AlbumPickerHost />
               <DialogHost />
             </PaperProvider>
+            <ThemeProvider theme={theme}>
+              <AppSwitcherCover />
+            </ThemeProvider>
           </NavigationContainer>
         </ServicesContext>
       </SafeAreaProvider>
