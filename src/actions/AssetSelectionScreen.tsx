@@ -9,6 +9,7 @@ import type { Selection } from "../lib/grid/selection";
 import type { CommandTarget } from "./command-target";
 import { useAddToAlbumCommand } from "./use-add-to-album-command";
 import { useFavoriteCommand } from "./use-favorite-command";
+import { useHideCommand } from "./use-hide-command";
 import { useShareCommand } from "./use-share-command";
 import { useTrashCommand } from "./use-trash-command";
 
@@ -26,6 +27,7 @@ function AssetToolbar({ selection }: AssetSelectionProps): ReactNode {
     useFavoriteCommand(target),
     useAddToAlbumCommand(target),
     useShareCommand(target),
+    useHideCommand(target),
     useTrashCommand(target),
   ];
   const isDisabled = target.assetIds.size === 0;

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import type { CommandTarget } from "../../actions/command-target";
 import { useAddToAlbumCommand } from "../../actions/use-add-to-album-command";
 import { useFavoriteCommand } from "../../actions/use-favorite-command";
+import { useHideCommand } from "../../actions/use-hide-command";
 import { useShareCommand } from "../../actions/use-share-command";
 import { useTrashCommand } from "../../actions/use-trash-command";
 import type { MediaRef } from "../../device/media";
@@ -38,6 +39,7 @@ function AssetViewer({ source, assetId }: RouteParams["Viewer"]): ReactNode {
     useFavoriteCommand(target),
     useEditCommand(asset),
     useShareCommand(target),
+    useHideCommand(target),
     useTrashCommand(target),
   ];
   const menuCommands = [useAddToAlbumCommand(target)];

@@ -51,6 +51,8 @@ export interface Vault {
   runJob: <Result>(task: VaultTask<Result>) => Promise<Result>;
   /** Like `runJob`, but a locked vault prompts for the job's keys and stays locked. */
   authenticateAndRunJob: <Result>(method: UnlockMethod, task: VaultTask<Result>) => Promise<Result>;
+  /** Runs a hide, unhide or delete from start to end, or tells the owner that one is running. */
+  runCommand: (command: () => Promise<void>) => Promise<void>;
   /** Loads stored values, then cleans up in the background after an interrupted job. */
   startVault: () => Promise<void>;
   stopVault: () => void;
@@ -71,6 +73,7 @@ export function createVault(core: CoreServices): Vault {
   const removeAppStateListener = device.system.addAppStateListener((state) => {
     if (state === "active") void pendingHides.settleRecords();
   });
+  let isCommandRunning = false;
 
   function lock(): void {
     const { session } = store.getState();
@@ -136,6 +139,19 @@ export function createVault(core: CoreServices): Vault {
     return runJobWithKeys(session.keyring.listKeys(), task);
   }
 
+  async function runCommand(command: () => Promise<void>): Promise<void> {
+    if (isCommandRunning) {
+      status.showMessage("The vault is busy. Try again when it has finished.");
+      return;
+    }
+    isCommandRunning = true;
+    try {
+      await command();
+    } finally {
+      isCommandRunning = false;
+    }
+  }
+
   return {
     store,
     flags,
@@ -151,6 +167,7 @@ export function createVault(core: CoreServices): Vault {
       if (store.getState().session) return runJob(task);
       return runJobWithKeys((await keyManager.requestKeys(method)).keys, task);
     },
+    runCommand,
     async startVault() {
       await Promise.all([flags.load(), pendingHides.load()]);
       void Promise.allSettled([pendingHides.settleRecords(), directory.sweepStagingFiles()]);
