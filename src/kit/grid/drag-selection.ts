@@ -1,11 +1,10 @@
 import type { FlashListRef } from "@shopify/flash-list";
 
 import type { System } from "../../device/system";
-import { findItemIndex } from "../../lib/grid/grid-layout";
+import { findItemIndex, findRowAtOffset } from "../../lib/grid/grid-geometry";
 import type { GridRow } from "../../lib/grid/grid-layout";
 import type { MediaItem } from "../../lib/grid/media-item";
 import type { Selection } from "../../lib/grid/selection";
-import { findVisibleRowIndex, getRowTop } from "./list-geometry";
 
 /** The grid scrolls while the finger is within this distance of its top or bottom edge. */
 const EDGE_HEIGHT = 64;
@@ -20,7 +19,7 @@ interface Point {
 }
 
 interface DragContext<Item extends MediaItem> {
-  list: FlashListRef<GridRow>;
+  list: FlashListRef<number>;
   rows: readonly GridRow[];
   items: readonly Item[];
   selection: Selection<Item>;
@@ -43,10 +42,9 @@ export function startDragSelection<Item extends MediaItem>(
   { list, rows, items, selection, system }: DragContext<Item>,
   startPoint: Point,
 ): DragSelection | null {
-  const startRowIndex = findVisibleRowIndex(list, startPoint.y);
-  const startRow = rows[startRowIndex];
-  if (startRow?.type !== "tiles") return null;
-  if (startPoint.y > getRowTop(list, startRowIndex) + startRow.height) return null;
+  const startOffset = list.getAbsoluteLastScrollOffset() + startPoint.y;
+  const startRow = findRowAtOffset(rows, startOffset);
+  if (startRow?.type !== "tiles" || startOffset > startRow.top + startRow.height) return null;
   const anchorIndex = findItemIndex(items, startRow, startPoint.x);
   if (anchorIndex === null) return null;
 
@@ -58,7 +56,7 @@ export function startDragSelection<Item extends MediaItem>(
 
   function movePointer(point: Point): void {
     pointer = point;
-    const row = rows[findVisibleRowIndex(list, point.y)];
+    const row = findRowAtOffset(rows, list.getAbsoluteLastScrollOffset() + point.y);
     if (row?.type !== "tiles") return;
     const index = findItemIndex(items, row, point.x) ?? row.endIndex - 1;
     if (index === focusIndex) return;

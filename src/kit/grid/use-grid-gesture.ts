@@ -9,7 +9,7 @@ import type { Selection } from "../../lib/grid/selection";
 import { useServices } from "../hooks/use-services";
 import { startDragSelection } from "./drag-selection";
 import type { DragSelection } from "./drag-selection";
-import type { GridListRef } from "./list-geometry";
+import type { GridListRef } from "./use-scroll-anchor";
 
 export const LONG_PRESS_MS = 350;
 

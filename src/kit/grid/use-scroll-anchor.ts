@@ -1,52 +1,53 @@
-import { useLayoutEffect, useRef } from "react";
+import type { FlashListRef } from "@shopify/flash-list";
+import { useLayoutEffect, useRef, useState } from "react";
+import type { RefObject } from "react";
 
-import { findRowIndex, MONTH_ROW_HEIGHT } from "../../lib/grid/grid-layout";
 import type { GridRow } from "../../lib/grid/grid-layout";
 import type { MediaItem } from "../../lib/grid/media-item";
-import { findVisibleRowIndex, getRowTop } from "./list-geometry";
-import type { GridListRef } from "./list-geometry";
+import { createAnchor, getAnchorOffset, getItemOffset } from "../../lib/grid/scroll-anchor";
 
-/** The first visible item, and the position of its row in the viewport. */
-interface ScrollAnchor {
-  itemId: string;
-  itemIndex: number;
-  rowTop: number;
+export type GridListRef = RefObject<FlashListRef<number> | null>;
+
+interface ScrollAnchorHandlers {
+  /** Called on each scroll event. */
+  recordAnchor: (offset: number) => void;
+  /** Called when the content size changes. */
+  retryScroll: () => void;
 }
 
-/**
- * Keeps the first visible item in view when `rows` change. Returns the function that records the
- * anchor, which the list calls on each scroll event.
- */
+/** Scrolls to `initialItemIndex`, then keeps the first visible item in view when `rows` change. */
 export function useScrollAnchor(
   listRef: GridListRef,
   rows: readonly GridRow[],
   items: readonly MediaItem[],
-): () => void {
-  const anchorRef = useRef<ScrollAnchor | null>(null);
+  initialItemIndex: number,
+): ScrollAnchorHandlers {
+  const [initialAnchor] = useState(() =>
+    createAnchor(rows, items, getItemOffset(rows, initialItemIndex)),
+  );
+  const anchorRef = useRef(initialAnchor);
+  // A scroll command can reach the native view before its new content size does, and be clamped.
+  const pendingOffsetRef = useRef<number | null>(null);
 
   useLayoutEffect(() => {
     const list = listRef.current;
-    const anchor = anchorRef.current;
-    if (!list || !anchor) return;
-    const foundIndex = items.findIndex((item) => item.id === anchor.itemId);
-    const index = findRowIndex(rows, foundIndex >= 0 ? foundIndex : anchor.itemIndex);
-    if (Math.abs(getRowTop(list, index) - anchor.rowTop) < 1) return;
-    void list.scrollToIndex({ index, viewOffset: -anchor.rowTop, animated: false });
+    if (!list || !anchorRef.current) return;
+    const offset = getAnchorOffset(rows, items, anchorRef.current);
+    if (Math.abs(offset - list.getAbsoluteLastScrollOffset()) < 1) return;
+    pendingOffsetRef.current = offset;
+    list.scrollToOffset({ offset, animated: false });
   }, [listRef, rows, items]);
 
-  return function recordAnchor() {
-    const list = listRef.current;
-    // At the very top there is no anchor, so that new items come into view.
-    if (!list || list.getAbsoluteLastScrollOffset() < 1) {
-      anchorRef.current = null;
-      return;
-    }
-    const itemIndex = rows[findVisibleRowIndex(list, MONTH_ROW_HEIGHT)]?.startIndex ?? 0;
-    const itemId = items[itemIndex]?.id ?? "";
-    anchorRef.current = {
-      itemId,
-      itemIndex,
-      rowTop: getRowTop(list, findRowIndex(rows, itemIndex)),
-    };
-  };
+  function retryScroll(): void {
+    const offset = pendingOffsetRef.current;
+    if (offset !== null) listRef.current?.scrollToOffset({ offset, animated: false });
+  }
+
+  function recordAnchor(offset: number): void {
+    retryScroll();
+    pendingOffsetRef.current = null;
+    anchorRef.current = createAnchor(rows, items, offset);
+  }
+
+  return { recordAnchor, retryScroll };
 }

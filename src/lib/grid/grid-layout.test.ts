@@ -1,13 +1,9 @@
 import fc from "fast-check";
 import { afterEach, expect, test, vi } from "vitest";
 
-import {
-  buildGridRows,
-  findItemIndex,
-  findRowIndex,
-  getTileAspectRatio,
-  TILE_GAP,
-} from "./grid-layout";
+import { listBandRows, listBands } from "./grid-bands";
+import { findItemIndex, findItemRow, findRowAtOffset } from "./grid-geometry";
+import { buildGridRows, getTileAspectRatio, TILE_GAP } from "./grid-layout";
 import type { GridRow } from "./grid-layout";
 import type { MediaItem } from "./media-item";
 import { groupByPeriod } from "./periods";
@@ -66,14 +62,41 @@ test("a row either fills the width or is a shorter row at the target height", ()
   }
 });
 
-test("findRowIndex returns the tile row of each item", () => {
+test("no row is more than twice the target height", () => {
+  const heights = SAMPLES.flatMap(listTileRows).map((row) => row.height);
+  expect(Math.max(...heights)).toBeLessThanOrEqual(240);
+});
+
+test("rows are stacked with a gap below each tile row", () => {
+  const rows = buildGridRows([createItem("2021-06-15"), createItem("2021-06-10")], OPTIONS);
+  expect(rows.map((row) => row.top)).toEqual([0, 46, 80, 202, 236]);
+});
+
+test("every row is in exactly one band, in order", () => {
+  for (const items of SAMPLES) {
+    const rows = buildGridRows(items, OPTIONS);
+    expect(listBands(rows).flatMap((bandTop) => listBandRows(rows, bandTop))).toEqual(rows);
+  }
+});
+
+test("findItemRow returns the tile row of each item", () => {
   for (const items of SAMPLES) {
     const rows = buildGridRows(items, OPTIONS);
     const expected = items.map((_, index) =>
-      rows.findIndex((row) => row.type === "tiles" && row.endIndex > index),
+      rows.find((row) => row.type === "tiles" && row.endIndex > index),
     );
-    expect(items.map((_, index) => findRowIndex(rows, index))).toEqual(expected);
+    expect(items.map((_, index) => findItemRow(rows, index))).toEqual(expected);
   }
+});
+
+test.each([
+  [-30, "month"],
+  [46, "day"],
+  [79, "day"],
+  [80, "tiles"],
+  [5000, "tiles"],
+])("findRowAtOffset maps offset %i to the %s row", (offset, expected) => {
+  expect(findRowAtOffset(buildGridRows([createItem(1)], OPTIONS), offset)?.type).toBe(expected);
 });
 
 test.each([
@@ -101,7 +124,7 @@ test("an ungrouped grid has no label rows", () => {
     ...OPTIONS,
     isGroupedByDate: false,
   });
-  expect(rows).toEqual([{ type: "tiles", startIndex: 0, endIndex: 2, height: 120 }]);
+  expect(rows).toEqual([{ type: "tiles", startIndex: 0, endIndex: 2, top: 0, height: 120 }]);
 });
 
 test.each([

@@ -1,4 +1,3 @@
-import { findPartitionIndex } from "../binary-search";
 import { getDayStart, getMonthStart } from "../format/calendar";
 import type { MediaItem } from "./media-item";
 
@@ -9,6 +8,8 @@ export const DAY_ROW_HEIGHT = 34;
 /** Outside these ratios a tile would be too thin to touch, so its picture is cropped. */
 const MIN_ASPECT_RATIO = 0.4;
 const MAX_ASPECT_RATIO = 8;
+/** The most that a row may exceed the target height by, as a factor. */
+const MAX_ROW_SCALE = 2;
 
 export interface GridRow {
   type: "month" | "day" | "tiles";
@@ -16,6 +17,8 @@ export interface GridRow {
   startIndex: number;
   /** Exclusive. A "day" row covers its whole day, and a "month" row covers no item. */
   endIndex: number;
+  /** The distance from the top of the grid's content. */
+  top: number;
   /** Excludes the gap below a "tiles" row. */
   height: number;
 }
@@ -35,6 +38,13 @@ export function getTileAspectRatio({ width, height }: MediaItem): number {
   return ratio > MAX_ASPECT_RATIO ? MAX_ASPECT_RATIO : ratio;
 }
 
+/** Returns the distance from the top of the first row to where a further row would start. */
+export function getContentHeight(rows: readonly GridRow[]): number {
+  const lastRow = rows[rows.length - 1];
+  if (!lastRow) return 0;
+  return lastRow.top + lastRow.height + (lastRow.type === "tiles" ? TILE_GAP : 0);
+}
+
 /**
  * Appends justified rows for the items from `firstIndex` that were created at `minTime` or later,
  * and returns the index after them. Each row breaks where its height is nearest to the target.
@@ -46,6 +56,7 @@ function appendTileRows(
   minTime: number,
   { width, targetRowHeight }: GridOptions,
 ): number {
+  let top = getContentHeight(rows);
   let startIndex = firstIndex;
   let index = firstIndex;
   let ratioSum = 0;
@@ -59,19 +70,30 @@ function appendTileRows(
       index += 1;
       continue;
     }
-    const isNearerWithoutItem = previousHeight / targetRowHeight < targetRowHeight / height;
-    if (isNearerWithoutItem) height = previousHeight;
-    else index += 1;
-    rows.push({ type: "tiles", startIndex, endIndex: index, height });
+    const scaleWithoutItem = previousHeight / targetRowHeight;
+    if (scaleWithoutItem < targetRowHeight / height && scaleWithoutItem <= MAX_ROW_SCALE) {
+      height = previousHeight;
+    } else {
+      index += 1;
+    }
+    rows.push({ type: "tiles", startIndex, endIndex: index, top, height });
+    top += height + TILE_GAP;
     startIndex = index;
     ratioSum = 0;
     previousHeight = Infinity;
   }
 
   if (index > startIndex) {
-    rows.push({ type: "tiles", startIndex, endIndex: index, height: targetRowHeight });
+    rows.push({ type: "tiles", startIndex, endIndex: index, top, height: targetRowHeight });
   }
   return index;
+}
+
+function appendLabelRow(rows: GridRow[], type: "month" | "day", index: number): GridRow {
+  const height = type === "month" ? MONTH_ROW_HEIGHT : DAY_ROW_HEIGHT;
+  const row = { type, startIndex: index, endIndex: index, top: getContentHeight(rows), height };
+  rows.push(row);
+  return row;
 }
 
 /** Lays `items` out in one pass, creating dates per day and objects per row, never per item. */
@@ -87,35 +109,14 @@ export function buildGridRows(items: readonly MediaItem[], options: GridOptions)
   for (let item = items[index]; item; item = items[index]) {
     if (item.creationTime < monthStart) {
       monthStart = getMonthStart(item.creationTime);
-      rows.push({ type: "month", startIndex: index, endIndex: index, height: MONTH_ROW_HEIGHT });
+      appendLabelRow(rows, "month", index);
     }
-    const day: GridRow = {
-      type: "day",
-      startIndex: index,
-      endIndex: index,
-      height: DAY_ROW_HEIGHT,
-    };
-    rows.push(day);
+    const dayRow = appendLabelRow(rows, "day", index);
     // `getDayStart` is NaN for a time outside the range of `Date`; that item forms its own day.
     const dayStart = getDayStart(item.creationTime);
     const minTime = dayStart <= item.creationTime ? dayStart : item.creationTime;
     index = appendTileRows(rows, items, index, minTime, options);
-    day.endIndex = index;
+    dayRow.endIndex = index;
   }
   return rows;
-}
-
-/** Returns the index of the "tiles" row that contains `itemIndex`, or of the last row. */
-export function findRowIndex(rows: readonly GridRow[], itemIndex: number): number {
-  return findPartitionIndex(rows.length, (index) => (rows[index]?.startIndex ?? 0) > itemIndex) - 1;
-}
-
-/** Returns the index of the item at horizontal position `x` in a "tiles" row, or null past its end. */
-export function findItemIndex(items: readonly MediaItem[], row: GridRow, x: number): number | null {
-  let rightEdge = 0;
-  for (const [column, item] of items.slice(row.startIndex, row.endIndex).entries()) {
-    rightEdge += getTileAspectRatio(item) * row.height + TILE_GAP;
-    if (x < rightEdge) return row.startIndex + column;
-  }
-  return null;
 }
