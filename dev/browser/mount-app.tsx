@@ -4,6 +4,7 @@ import { App } from "../../App";
 import { DEVICE_SOCKET_PATH } from "../rpc/protocol";
 import { createBrowserDevice } from "./browser-device";
 import { openSocket } from "./connect-rpc";
+import { imitateTouchScreen } from "./imitate-touch-screen";
 import { showSystemDialog } from "./show-system-dialog";
 
 async function offerRestart(): Promise<void> {
@@ -16,11 +17,6 @@ export async function mountApp(): Promise<void> {
   const socket = await openSocket(DEVICE_SOCKET_PATH);
   socket.addEventListener("close", () => void offerRestart());
   const device = await createBrowserDevice(socket);
-  // A phone opens no context menu on a long press, and drags no image out of a page.
-  for (const eventName of ["contextmenu", "dragstart"]) {
-    addEventListener(eventName, (event) => {
-      if (event.target instanceof HTMLImageElement) event.preventDefault();
-    });
-  }
+  imitateTouchScreen();
   registerRootComponent(() => <App device={device} />);
 }
