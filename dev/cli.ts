@@ -34,6 +34,7 @@ async function runDevHost(options: DevOptions): Promise<void> {
   const stateDirectory = options.stateDirectory ?? createTemporaryStateDirectory();
   const photosDirectory = options.photosDirectory ?? (await installSampleLibrary(stateDirectory));
   const phone = await createFakePhone({ os, stateDirectory, photosDirectory, itemCount });
+  console.log("Bundling the app");
   await metro.waitUntilReady();
   const host = await startDevHost(phone, metro, port).catch((error: unknown) => {
     throw hasErrorCode(error, "EADDRINUSE") ? new Error(`--port ${port} is already in use`) : error;

@@ -49,7 +49,7 @@ export function createFakeSharing(world: World): Sharing {
     pickFile: async () => {
       const answer = await prompts.showPrompt(
         "pickFile",
-        "Choose a file.",
+        "Choose a file from the outbox.",
         listPickerOptions(world),
       );
       const option = listPickerOptions(world).find(({ id }) => id === answer.selectedIds[0]);

@@ -10,9 +10,11 @@ import { LOOPBACK_ADDRESS, type PageServer } from "./server";
 
 const METRO_HOSTNAME = "localhost";
 const POLL_INTERVAL_MS = 200;
+/** Keeps the dev host's URL the only one printed. Metro's own serves a page with no device. */
+const HIDDEN_OUTPUT_LINE = /^\s*$|waiting on .*http:|react-devtools/i;
 
 interface Metro extends PageServer {
-  /** Rejects when Metro exits first. */
+  /** Resolves when the bundle is built, so the page loads at once. Rejects when Metro exits. */
   waitUntilReady: () => Promise<void>;
   waitForExit: () => Promise<unknown>;
 }
@@ -63,6 +65,14 @@ function isResponding(port: number): Promise<boolean> {
   );
 }
 
+async function buildBundle(port: number): Promise<void> {
+  const pageUrl = `http://${METRO_HOSTNAME}:${port}/`;
+  const html = await (await fetch(pageUrl)).text();
+  const bundlePath = /<script src="([^"]+)"/.exec(html)?.[1];
+  if (!bundlePath) throw new Error(`Metro served a page with no script: ${html}`);
+  await (await fetch(new URL(bundlePath, pageUrl))).arrayBuffer();
+}
+
 /** Starts Metro on a private port. It ends when this process exits. */
 export async function startMetro(): Promise<Metro> {
   const port = await findFreePort();
@@ -70,9 +80,8 @@ export async function startMetro(): Promise<Metro> {
   const exited = once(child, "exit");
   process.on("exit", () => child.kill());
   child.stderr.pipe(process.stderr);
-  // Metro's own address serves a page with no device, so the lines that mention it are dropped.
   createInterface(child.stdout).on("line", (line) => {
-    if (line.trim() !== "" && !line.includes(`:${port}`)) console.log(line);
+    if (!HIDDEN_OUTPUT_LINE.test(line)) console.log(line);
   });
 
   return {
@@ -83,6 +92,7 @@ export async function startMetro(): Promise<Metro> {
         if (exitStatus !== null) throw new Error(`Metro exited with status ${exitStatus}`);
         await sleep(POLL_INTERVAL_MS);
       }
+      await buildBundle(port);
     },
     waitForExit: () => exited,
   };

@@ -5,7 +5,7 @@ import ExifReader from "exifreader";
 import sharp from "sharp";
 
 import type { MediaType } from "../../../src/device/media";
-import { decodeBmp, isBmp } from "../pictures/bmp";
+import { decodeBmp } from "../pictures/bmp";
 import { readMovieCreationTime } from "./movie-header";
 
 export interface MediaMetadata {
@@ -19,6 +19,9 @@ export interface MediaMetadata {
   captureTime: number | null;
 }
 
+// sharp caches by path, and a deleted asset's path can be reused for another picture.
+sharp.cache(false);
+
 const PHOTO_EXTENSION = /^\.(jpe?g|png|gif|webp|avif|hei[cf]|bmp|tiff?|dng)$/i;
 const VIDEO_EXTENSION = /^\.(mp4|m4v|mov|webm|mkv|3gp)$/i;
 
@@ -30,9 +33,10 @@ export function getMediaType(filename: string): MediaType | null {
 }
 
 /** A date without a UTC offset is in the local time zone. */
-function readExifTime(bytes: Buffer): number | null {
+function readExifTime(exifBlock: Buffer): number | null {
+  const tiffOffset = exifBlock.toString("latin1").search(/II|MM/);
   try {
-    const { exif } = ExifReader.load(bytes, { expanded: true });
+    const { exif } = ExifReader.load(exifBlock.subarray(tiffOffset), { expanded: true });
     const [date = "", time = ""] = (exif?.DateTimeOriginal?.description ?? "").split(" ");
     const offset = /^[+-]\d\d:\d\d$/.exec(exif?.OffsetTimeOriginal?.description ?? "")?.[0] ?? "";
     const captureTime = Date.parse(`${date.replaceAll(":", "-")}T${time}${offset}`);
@@ -43,15 +47,20 @@ function readExifTime(bytes: Buffer): number | null {
 }
 
 async function readPhotoMetadata(filePath: string): Promise<MediaMetadata> {
-  const bytes = fs.readFileSync(filePath);
-  const { width, height } = isBmp(bytes)
-    ? decodeBmp(bytes)
-    : (await sharp(bytes, { failOn: "none", limitInputPixels: false }).metadata()).autoOrient;
-  return { mediaType: "photo", width, height, duration: 0, captureTime: readExifTime(bytes) };
+  if (/\.bmp$/i.test(filePath)) {
+    const { width, height } = decodeBmp(fs.readFileSync(filePath));
+    return { mediaType: "photo", width, height, duration: 0, captureTime: null };
+  }
+  const image = sharp(filePath, { failOn: "none", limitInputPixels: false });
+  const { autoOrient, exif } = await image.metadata();
+  const captureTime = exif ? readExifTime(exif) : null;
+  return { mediaType: "photo", ...autoOrient, duration: 0, captureTime };
 }
 
 async function readVideoMetadata(filePath: string): Promise<MediaMetadata> {
-  const { ALL_FORMATS, FilePathSource, Input } = await import("mediabunny");
+  const { ALL_FORMATS, FilePathSource, Input, Logging, LogLevel } = await import("mediabunny");
+  // Its warnings concern audio codecs, which are not read here.
+  Logging.level = LogLevel.Errors;
   const input = new Input({ source: new FilePathSource(filePath), formats: ALL_FORMATS });
   try {
     const track = await input.getPrimaryVideoTrack();

@@ -3,7 +3,7 @@ import path from "node:path";
 
 import { APP_URI, LIBRARY_URI, PHOTOS_URI } from "./uris";
 
-const DEFAULT_FREE_BYTES = 128 * 1024 ** 3;
+const DEFAULT_FREE_BYTES = 128e9;
 
 export interface FileLocation {
   filePath: string;

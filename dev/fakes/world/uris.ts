@@ -7,7 +7,7 @@ export const LIBRARY_URI = "/phone/library";
 export const OUTBOX_URI = "/phone/outbox";
 export const PHOTOS_URI = "/phone/photos";
 /** Prefix of `MediaRef.uri`. Like `ph://` and `content://`, `FileSystem` rejects it. */
-export const ASSETS_URI = "/phone/assets";
+const ASSETS_URI = "/phone/assets";
 export const THUMBNAILS_URI = "/phone/thumbnails";
 
 /** `contentId` changes with the file's content, which makes the URI safe to cache. */
