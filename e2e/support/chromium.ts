@@ -15,7 +15,7 @@ export const CHROMIUM_ARGS = [
 
 /** Returns CHROMIUM_PATH, or else the first Chromium on PATH. */
 export function findChromium(): string {
-  const directories = (process.env.PATH ?? "").split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? "").split(path.delimiter);
   const candidates = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );
