@@ -1,0 +1,57 @@
+import type { Encoding } from "../../../device/encoding";
+import { concatBytes } from "../../vault/encrypted-bytes";
+import { createDamageError } from "./backup-error";
+
+const GROUP_BYTES = 3;
+const GROUP_LENGTH = 4;
+
+export function getBase64Length(byteCount: number): number {
+  return Math.ceil(byteCount / GROUP_BYTES) * GROUP_LENGTH;
+}
+
+/** Throws with code "BACKUP_DAMAGED" unless `text` is padded base64. */
+export function decodeBase64(encoding: Encoding, text: string): Uint8Array {
+  try {
+    const bytes = text === "" ? new Uint8Array(0) : encoding.decodeBase64(text);
+    if (getBase64Length(bytes.length) === text.length) return bytes;
+  } catch {
+    // A decoder either throws on an invalid character or skips it. Both are reported below.
+  }
+  throw createDamageError("A value is not valid base64.");
+}
+
+/** Encodes chunks of any length. Bytes that do not fill a group wait for the next chunk. */
+export function createBase64Encoder(encoding: Encoding): {
+  update: (bytes: Uint8Array) => string;
+  final: () => string;
+} {
+  let pendingBytes = new Uint8Array(0);
+  return {
+    update(chunk) {
+      const bytes = concatBytes(pendingBytes, chunk);
+      const end = bytes.length - (bytes.length % GROUP_BYTES);
+      pendingBytes = bytes.slice(end);
+      return encoding.encodeBase64(bytes.subarray(0, end));
+    },
+    final: () => encoding.encodeBase64(pendingBytes),
+  };
+}
+
+/** Decodes parts of any length. Characters that do not fill a group wait for the next part. */
+export function createBase64Decoder(encoding: Encoding): {
+  update: (text: string) => Uint8Array;
+  final: () => void;
+} {
+  let pendingText = "";
+  return {
+    update(part) {
+      const text = pendingText + part;
+      const end = text.length - (text.length % GROUP_LENGTH);
+      pendingText = text.slice(end);
+      return decodeBase64(encoding, text.slice(0, end));
+    },
+    final() {
+      if (pendingText !== "") throw createDamageError("Base64 text ends inside a group.");
+    },
+  };
+}
