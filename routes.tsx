@@ -49,6 +49,14 @@ export function Routes(): ReactNode {
         getComponent={() => require("./src/features/albums/AlbumAddScreen").AlbumAddScreen}
       />
       <Stack.Screen
+        name="Settings"
+        getComponent={() => require("./src/features/settings/SettingsScreen").SettingsScreen}
+      />
+      <Stack.Screen
+        name="Privacy"
+        getComponent={() => require("./src/features/settings/PrivacyScreen").PrivacyScreen}
+      />
+      <Stack.Screen
         name="Viewer"
         options={viewerOptions}
         getComponent={() => require("./src/features/viewer/ViewerScreen").ViewerScreen}

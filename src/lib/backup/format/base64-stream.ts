@@ -1,5 +1,5 @@
 import type { Encoding } from "../../../device/encoding";
-import { concatBytes } from "../../vault/encrypted-bytes";
+import { concatBytes } from "../../bytes";
 import { createDamageError } from "./backup-error";
 
 const GROUP_BYTES = 3;
@@ -7,6 +7,11 @@ const GROUP_LENGTH = 4;
 
 export function getBase64Length(byteCount: number): number {
   return Math.ceil(byteCount / GROUP_BYTES) * GROUP_LENGTH;
+}
+
+/** Returns the most bytes that base64 text of `length` characters can hold. */
+export function getDecodedBytes(length: number): number {
+  return Math.ceil(length / GROUP_LENGTH) * GROUP_BYTES;
 }
 
 /** Throws with code "BACKUP_DAMAGED" unless `text` is padded base64. */
