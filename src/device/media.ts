@@ -97,8 +97,8 @@ export interface MediaLibrary {
    */
   createAsset: (fileUri: string) => Promise<MediaRef>;
   /**
-   * Shows one system prompt and deletes permanently. Rejects on refusal, on stale ids and on more
-   * than 2,000 ids. Neither outcome says what was deleted; `findExistingIds` does.
+   * Shows one system prompt and deletes permanently. Rejects on refusal and on more than 2,000 ids,
+   * and may reject on a stale id. Neither outcome says what was deleted; `findExistingIds` does.
    */
   deleteAssets: (assetIds: readonly string[]) => Promise<void>;
   /** Android does not report edits or renames. */

@@ -1,7 +1,6 @@
-import { shallow } from "zustand/vanilla/shallow";
-
 import type { MediaRef } from "../../device/media";
 import type { Unsubscribe } from "../../device/system";
+import { memoizeSelector } from "../memoize";
 import type { AlbumItems } from "../organize/album-items";
 import type { Favorites } from "../organize/favorites";
 import type { Trash } from "../organize/trash";
@@ -41,18 +40,6 @@ interface ListDependencies {
 /** Above this share of the library, one pass over the sorted assets is cheaper than a sort. */
 const MAX_SORTED_SHARE = 0.1;
 
-function memoizeList(
-  getInputs: () => unknown[],
-  computeList: AssetListSelector,
-): AssetListSelector {
-  let cache: { inputs: unknown[]; list: readonly MediaRef[] } | undefined;
-  return () => {
-    const inputs = getInputs();
-    if (!cache || !shallow(cache.inputs, inputs)) cache = { inputs, list: computeList() };
-    return cache.list;
-  };
-}
-
 export function createAssetLists(dependencies: ListDependencies): AssetLists {
   const { library, favorites, trash, albumItems } = dependencies;
 
@@ -76,7 +63,7 @@ export function createAssetLists(dependencies: ListDependencies): AssetLists {
       : findAssets([...ids.keys()]).sort(compareNewestFirst);
   }
 
-  const getVisibleAssets = memoizeList(getBaseInputs, () =>
+  const getVisibleAssets = memoizeSelector(getBaseInputs, () =>
     excludeTrashed(library.store.getState().assets),
   );
 
@@ -90,21 +77,21 @@ export function createAssetLists(dependencies: ListDependencies): AssetLists {
       case "all":
         return getVisibleAssets;
       case "trash":
-        return memoizeList(getBaseInputs, () => findSortedAssets(trash.store.getState()));
+        return memoizeSelector(getBaseInputs, () => findSortedAssets(trash.store.getState()));
       case "ids":
-        return memoizeList(getBaseInputs, () => excludeTrashed(findAssets(source.assetIds)));
+        return memoizeSelector(getBaseInputs, () => excludeTrashed(findAssets(source.assetIds)));
       case "favorites":
-        return memoizeList(
+        return memoizeSelector(
           () => [...getBaseInputs(), favorites.store.getState()],
           () => excludeTrashed(findSortedAssets(favorites.store.getState())),
         );
       case "userAlbum":
-        return memoizeList(
+        return memoizeSelector(
           () => [...getBaseInputs(), albumItems.getMembers(source.albumId)],
           () => excludeTrashed(findSortedAssets(albumItems.getMembers(source.albumId))),
         );
       case "deviceAlbum":
-        return memoizeList(
+        return memoizeSelector(
           () => [...getBaseInputs(), library.store.getState().deviceAlbums],
           () => findDeviceAlbumAssets(source.albumId),
         );
