@@ -11,7 +11,8 @@ import { Touchable } from "./Touchable";
 interface SegmentedControlProps<Value> {
   /** The accessible name of the group. */
   label: string;
-  options: readonly { value: Value; label: string }[];
+  /** A `detail` is a second line under the label. */
+  options: readonly { value: Value; label: string; detail?: string }[];
   value: Value;
   onChange: (value: Value) => void;
   style?: StyleProp<ViewStyle>;
@@ -25,8 +26,9 @@ export function SegmentedControl<Value extends string | number>({
   style,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const heightStyle = options.some((option) => option.detail !== undefined) && styles.twoLines;
   return (
-    <View role="tablist" aria-label={label} style={[styles.track, style]}>
+    <View role="tablist" aria-label={label} style={[styles.track, heightStyle, style]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -35,7 +37,7 @@ export function SegmentedControl<Value extends string | number>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, heightStyle]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text
@@ -47,6 +49,11 @@ export function SegmentedControl<Value extends string | number>({
               >
                 {option.label}
               </Text>
+              {option.detail !== undefined && (
+                <Text variant="note" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
+                  {option.detail}
+                </Text>
+              )}
             </View>
           </Touchable>
         );
@@ -73,6 +80,7 @@ const useStyles = createThemedStyles((palette) => ({
     height: size.touchTarget,
     paddingVertical: space.xs,
   },
+  twoLines: { height: size.bar },
   segment: {
     flex: 1,
     alignItems: "center",

@@ -6,15 +6,22 @@ import { size, space } from "../theme/metrics";
 
 interface SummaryBarProps {
   text: string;
+  /** Whether screen readers announce each change of `text`. Defaults to true. */
+  isLive?: boolean;
   /** Bare or icon buttons. */
   children?: ReactNode;
 }
 
 /** The line above a grid that counts its items. Buttons do not change its height. */
-export function SummaryBar({ text, children }: SummaryBarProps): ReactNode {
+export function SummaryBar({ text, isLive = true, children }: SummaryBarProps): ReactNode {
   return (
     <View style={styles.bar}>
-      <Text variant="note" color="textSecondary" aria-live="polite" style={styles.text}>
+      <Text
+        variant="note"
+        color="textSecondary"
+        aria-live={isLive ? "polite" : "off"}
+        style={styles.text}
+      >
         {text}
       </Text>
       {children}
