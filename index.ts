@@ -91,6 +91,7 @@ const device: Device = {
     imaging,
     manipulator,
     platform,
+    platformModule,
   }),
 };
 

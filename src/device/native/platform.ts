@@ -15,6 +15,8 @@ export interface PlatformModule {
   getTemporaryDirectoryUri: () => string;
   /** iOS only. */
   excludeFromBackup: (directoryUri: string) => Promise<void>;
+  /** iOS only. Resolves to a `data:` URI of PhotoKit's own thumbnail, and never uses the network. */
+  loadAssetThumbnail: (assetId: string, maxSize: number) => Promise<string>;
   syncFile: (fileUri: string) => Promise<void>;
   /** Milliseconds since boot, including sleep. */
   getMonotonicTime: () => number;

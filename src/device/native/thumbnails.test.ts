@@ -22,20 +22,22 @@ function createFixture(os: "android" | "ios") {
   });
   const imaging = {
     extractVideoFrame: vi.fn(async () => writeFile("frame.jpg", "large")),
-    loadImage: async () => createHandle({ width: 4000, height: 3000 }),
+    loadImage: vi.fn(async () => createHandle({ width: 4000, height: 3000 })),
   };
   const expoImage = {
     configureCache: vi.fn(),
     loadAsync: vi.fn().mockRejectedValue(new Error("not a bitmap")),
   };
+  const platformModule = { loadAssetThumbnail: vi.fn().mockRejectedValue(new Error("no image")) };
   const thumbnails = createThumbnails({
     expoImage,
     files,
     fileSystem,
     imaging,
     platform: { os },
+    platformModule,
   } as never);
-  return { files, imaging, rootUri, thumbnails };
+  return { files, imaging, platformModule, rootUri, thumbnails };
 }
 
 test("an Android photo uses its MediaStore URI, versioned by modification time", () => {
@@ -62,6 +64,13 @@ test("a video with no extractable frame falls back to its MediaStore URI", async
   expect(await thumbnails.getThumbnailUri(VIDEO)).toBe(
     "content://media/external/video/media/7?modified=5",
   );
+});
+
+test("iOS decodes PhotoKit's thumbnail instead of the full photo", async () => {
+  const { imaging, platformModule, thumbnails } = createFixture("ios");
+  platformModule.loadAssetThumbnail.mockResolvedValue("data:image/jpeg;base64,AA==");
+  await thumbnails.loadThumbnail(PHOTO, 64);
+  expect(imaging.loadImage.mock.calls).toEqual([["data:image/jpeg;base64,AA=="]]);
 });
 
 test.each(["android", "ios"] as const)(

@@ -8,7 +8,7 @@ import type { MediaRef } from "../media";
 import type { OperatingSystem } from "../system";
 import type { Thumbnails } from "../thumbnails";
 import { renderImage } from "./imaging";
-import type { PlatformInfo } from "./platform";
+import type { PlatformInfo, PlatformModule } from "./platform";
 import { createPosterCache } from "./poster-cache";
 
 const POSTER_SIZE = 512;
@@ -26,6 +26,7 @@ interface ThumbnailModules {
   imaging: Imaging;
   manipulator: typeof Manipulator;
   platform: PlatformInfo;
+  platformModule: PlatformModule;
 }
 
 export function createThumbnails(modules: ThumbnailModules): Thumbnails {
@@ -47,14 +48,11 @@ export function createThumbnails(modules: ThumbnailModules): Thumbnails {
       const poster = posterCache.getPosterUri(asset);
       return typeof poster === "string" ? poster : poster.then((uri) => uri ?? sourceUri);
     },
-    loadThumbnail: (asset, maxSize) => {
-      // On iOS `Image.loadAsync` requests a "ph://" asset at full size and caches that on disk.
-      if (platform.os === "ios") return loadResizedImage(imaging, asset.uri, maxSize);
-      // The subsampled path rejects for an animated image, which does not load as a bitmap.
-      return loadSubsampledImage(modules, asset, maxSize).catch(() =>
+    // The subsampled path rejects for an animated image, which Android does not load as a bitmap.
+    loadThumbnail: (asset, maxSize) =>
+      loadSubsampledImage(modules, asset, maxSize).catch(() =>
         loadResizedImage(imaging, asset.uri, maxSize),
-      );
-    },
+      ),
     clearCaches: async () => {
       await Promise.all([
         posterCache.deleteAllPosters(),
@@ -76,10 +74,14 @@ function getSourceUri(asset: MediaRef, os: OperatingSystem): string {
 }
 
 async function loadSubsampledImage(
-  { expoImage, manipulator, platform }: ThumbnailModules,
+  { expoImage, imaging, manipulator, platform, platformModule }: ThumbnailModules,
   asset: MediaRef,
   maxSize: number,
 ): Promise<ImageHandle> {
+  if (platform.os === "ios") {
+    // `Image.loadAsync` requests a "ph://" asset at full size and caches that on disk.
+    return imaging.loadImage(await platformModule.loadAssetThumbnail(asset.id, maxSize));
+  }
   const image = await expoImage.loadAsync(
     { uri: getSourceUri(asset, platform.os) },
     { maxWidth: maxSize, maxHeight: maxSize },
