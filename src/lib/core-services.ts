@@ -60,12 +60,15 @@ export function createCoreServices(device: Device): CoreServices {
   const albums = createAlbums(dependencies, albumItems);
   const trash = createTrash(dependencies);
   const assetOverrides = createAssetOverrides(dependencies);
-  const assetCaches = createAssetCaches(device);
+  const assetCaches = createAssetCaches({
+    device,
+    isListed: (assetId) => library.getAsset(assetId) !== undefined,
+  });
   const keptCopies = createKeptCopies(dependencies);
   const persistedTables = [favorites, albumItems, trash, assetOverrides, keptCopies];
   const assetTables = [...persistedTables, assetCaches];
   const absentAssets = createAbsentAssets(dependencies, assetTables);
-  const library = createLibrary(device, assetOverrides, absentAssets);
+  const library: Library = createLibrary(device, assetOverrides, absentAssets);
   const persistedValues = [settings, albums, absentAssets, ...persistedTables];
 
   return {

@@ -22,12 +22,18 @@ interface Shard<Value> {
   rows: Map<string, Row<Value>>;
 }
 
+export interface CacheDependencies {
+  device: Device;
+  isListed: (assetId: string) => boolean;
+}
+
 /** One rebuildable value per asset. Every other method requires `load` to have resolved. */
 export interface AssetCache<Value> {
   /** Reads the stored rows once. Never rejects: an unreadable shard counts as empty. */
   load: () => Promise<void>;
   /** Returns undefined when the asset has been modified since its value was set. */
   getValue: (asset: AssetVersion) => Value | undefined;
+  /** Ignores an unlisted asset, which may have been hidden while its value was being computed. */
   setValue: (asset: AssetVersion, value: Value) => void;
   deleteValue: (assetId: string) => void;
   deleteMatching: (predicate: (assetId: string) => boolean) => Promise<void>;
@@ -40,7 +46,7 @@ export interface AssetCache<Value> {
  * `isValue` is a type guard because a schema is too slow for 100,000 rows without a JIT.
  */
 export function createAssetCache<Value>(
-  { storage, system }: Device,
+  { device: { storage, system }, isListed }: CacheDependencies,
   name: string,
   isValue: (value: unknown) => value is Value,
 ): AssetCache<Value> {
@@ -103,6 +109,8 @@ export function createAssetCache<Value>(
       else await storage.setItem(shard.key, JSON.stringify({ version: FORMAT_VERSION, rows }));
     } catch {
       dirtyShards.add(shard);
+      // The stored shard may hold the row of a hidden asset, which must not outlast a full disk.
+      await storage.removeItem(shard.key).catch(() => undefined);
     }
   }
 
@@ -113,6 +121,7 @@ export function createAssetCache<Value>(
       return row?.[1] === modificationTime ? row[2] : undefined;
     },
     setValue({ id, modificationTime }, value) {
+      if (!isListed(id)) return;
       const shard = shardsByAssetId.get(id) ?? findOpenShard();
       shard.rows.set(id, [id, modificationTime, value]);
       shardsByAssetId.set(id, shard);

@@ -1,7 +1,7 @@
-import type { Device } from "../../device/device";
+import type { MediaRef } from "../../device/media";
 import type { AssetTable } from "../library/asset-table";
 import { createAssetCache } from "./asset-cache";
-import type { AssetCache } from "./asset-cache";
+import type { AssetCache, CacheDependencies } from "./asset-cache";
 
 const LOCATION_ACCESS_KEY = "cache:location-access";
 
@@ -13,8 +13,10 @@ export interface AssetCaches extends AssetTable {
   sampleHashes: AssetCache<string>;
   /** The SHA-256 of the whole file. */
   contentHashes: AssetCache<string>;
-  /** Serialized perceptual fingerprints. */
+  /** Perceptual fingerprints, each with its cluster of similar photos. */
   fingerprints: AssetCache<readonly number[]>;
+  /** Adds up the cached sizes. An asset that has not been measured counts as 0. */
+  sumSizes: (assets: readonly MediaRef[]) => number;
   /** Loads both hash caches, and empties them when Android's location access has changed. */
   loadHashes: () => Promise<void>;
   /** Never rejects. */
@@ -33,11 +35,12 @@ function isNumberArray(value: unknown): value is readonly number[] {
   return Array.isArray(value) && value.every(isNumber);
 }
 
-export function createAssetCaches(device: Device): AssetCaches {
-  const sizes = createAssetCache(device, "sizes", isNumber);
-  const sampleHashes = createAssetCache(device, "sample-hashes", isString);
-  const contentHashes = createAssetCache(device, "content-hashes", isString);
-  const fingerprints = createAssetCache(device, "fingerprints", isNumberArray);
+export function createAssetCaches(dependencies: CacheDependencies): AssetCaches {
+  const { device } = dependencies;
+  const sizes = createAssetCache(dependencies, "sizes", isNumber);
+  const sampleHashes = createAssetCache(dependencies, "sample-hashes", isString);
+  const contentHashes = createAssetCache(dependencies, "content-hashes", isString);
+  const fingerprints = createAssetCache(dependencies, "fingerprints", isNumberArray);
   const caches = [sizes, sampleHashes, contentHashes, fingerprints];
   let hashedLocationAccess: string | null = null;
   let erasure = Promise.resolve();
@@ -72,6 +75,7 @@ export function createAssetCaches(device: Device): AssetCaches {
     sampleHashes,
     contentHashes,
     fingerprints,
+    sumSizes: (assets) => assets.reduce((total, asset) => total + (sizes.getValue(asset) ?? 0), 0),
     loadHashes,
     async flush() {
       await erasure;

@@ -6,7 +6,7 @@ import { createPersistedValue } from "../storage/persisted-value";
 import type { Persisted, PersistenceDependencies } from "../storage/persisted-value";
 
 /** The id of the copy that was kept, by the id of a trashed duplicate. Null when none was kept. */
-type KeptIds = ReadonlyMap<string, string | null>;
+export type KeptIds = ReadonlyMap<string, string | null>;
 
 export interface KeptCopies extends Persisted<KeptIds>, AssetTable {
   /** Adds `keptIds`. A stored row whose kept copy is now trashed follows it to the new one. */

@@ -24,22 +24,43 @@ async function hashCurrentFile(
   }
 }
 
+/** Resolves to the id of one asset that stays in the library, by cached content hash. */
+async function indexRemainingAssets(
+  { device, assetLists, assetCaches: { contentHashes } }: CoreServices,
+  deletedIds: ReadonlySet<string>,
+): Promise<Map<string, string>> {
+  const idsByHash = new Map<string, string>();
+  await contentHashes.load();
+  await visitInSlices(device.system, assetLists.getVisibleAssets(), (asset) => {
+    const hash = contentHashes.getValue(asset);
+    if (hash && !deletedIds.has(asset.id)) idsByHash.set(hash, asset.id);
+  });
+  return idsByHash;
+}
+
 async function compareWithKeptCopies(
   core: CoreServices,
   duplicates: readonly MediaRef[],
   deletedIds: ReadonlySet<string>,
   { signal, reportProgress }: JobContext,
 ): Promise<MediaRef[]> {
+  const twinIdsByHash = await indexRemainingAssets(core, deletedIds);
   const keptHashes = new Map<string, string | null>();
   const lastCopies: MediaRef[] = [];
 
+  async function isIntactCopy(assetId: string | null | undefined, hash: string): Promise<boolean> {
+    if (!assetId || deletedIds.has(assetId) || core.trash.store.getState().has(assetId))
+      return false;
+    if (!keptHashes.has(assetId))
+      keptHashes.set(assetId, await hashCurrentFile(core, assetId, signal));
+    return keptHashes.get(assetId) === hash;
+  }
+
   async function hasKeptCopy(duplicate: MediaRef): Promise<boolean> {
+    const hash = await hashCurrentFile(core, duplicate.id, signal);
+    if (hash === null) return false;
     const keptId = core.keptCopies.store.getState().get(duplicate.id);
-    if (!keptId || deletedIds.has(keptId) || core.trash.store.getState().has(keptId)) return false;
-    if (!keptHashes.has(keptId))
-      keptHashes.set(keptId, await hashCurrentFile(core, keptId, signal));
-    const keptHash = keptHashes.get(keptId);
-    return keptHash !== null && keptHash === (await hashCurrentFile(core, duplicate.id, signal));
+    return (await isIntactCopy(keptId, hash)) || isIntactCopy(twinIdsByHash.get(hash), hash);
   }
 
   await visitInSlices(core.device.system, duplicates, async (duplicate, index) => {
@@ -52,9 +73,9 @@ async function compareWithKeptCopies(
 }
 
 /**
- * Resolves to those of `assets` that were trashed as duplicates and whose kept copy is gone,
- * different, in Trash or among `assets`. It hashes the files again, because Android reports no
- * edits. Shows its progress in the status line, and rejects only when the user cancels there.
+ * Resolves to those of `assets` that were trashed as duplicates and no longer have an identical copy
+ * outside Trash and `assets`. It hashes the files again, because Android reports no edits. Shows its
+ * progress in the status line, and rejects only when the user cancels there.
  */
 export async function findLastCopies(
   core: CoreServices,

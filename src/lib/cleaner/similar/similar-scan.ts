@@ -1,0 +1,90 @@
+import type { MediaRef } from "../../../device/media";
+import type { CoreServices } from "../../core-services";
+import { assertFreeSpace } from "../../files/free-space";
+import { createScreenshotMatcher } from "../../library/device-albums";
+import { measureAssetSize } from "../asset-sizes";
+import type { ScanContext } from "../scan";
+import { filterInSlices, visitInSlices } from "../sliced-loop";
+import { computeFingerprint } from "./fingerprint";
+import { createFingerprintRow, getClusterId, parseFingerprint } from "./fingerprint-row";
+import { createPhotoClusters } from "./photo-clusters";
+import type { PhotoClusters } from "./photo-clusters";
+import { readLuminance } from "./read-luminance";
+
+/** Includes trashed photos, so that a restored one is grouped with those scanned meanwhile. */
+async function restoreClusters({
+  device,
+  library,
+  assetCaches,
+}: CoreServices): Promise<PhotoClusters> {
+  const clusters = createPhotoClusters();
+  await visitInSlices(device.system, library.store.getState().assets, (asset) => {
+    const row = assetCaches.fingerprints.getValue(asset);
+    const clusterId = getClusterId(row);
+    if (!row || clusterId === undefined) return;
+    clusters.addPhoto({ asset, fingerprint: parseFingerprint(row) }, clusterId);
+  });
+  return clusters;
+}
+
+/** Resolves to null when the photo is unreadable, empty or only in iCloud. Rejects on a full disk. */
+async function readLocalLuminance(
+  core: CoreServices,
+  photo: MediaRef,
+): Promise<Float32Array | null> {
+  const { device, library, temporaryFiles } = core;
+  // Only a local file has a size, so loading the thumbnail cannot start an iCloud download.
+  if ((await measureAssetSize(core, photo)) === 0) return null;
+  try {
+    // One work directory for the whole scan would postpone the vault's sweeps until its end.
+    return await temporaryFiles.runInWorkDirectory(() => readLuminance(device, photo));
+  } catch {
+    await assertFreeSpace(device.files, 0);
+    return null;
+  } finally {
+    // The thumbnail of a photo hidden meanwhile may be cached after the vault cleared the caches.
+    if (!library.getAsset(photo.id)) await device.thumbnails.clearCaches();
+  }
+}
+
+/**
+ * Caches the fingerprint and cluster of each photo, and resolves to the photos. Screenshots are left
+ * out: two that differ only in a few words look alike at thumbnail size.
+ */
+export async function scanPhotos(
+  core: CoreServices,
+  assets: readonly MediaRef[],
+  { skippedAssets, reportProgress }: ScanContext,
+): Promise<MediaRef[]> {
+  const { system } = core.device;
+  const { fingerprints } = core.assetCaches;
+  const isScreenshot = createScreenshotMatcher(core.library.store.getState().deviceAlbums);
+  const photos = await filterInSlices(
+    system,
+    assets,
+    (asset) => asset.mediaType === "photo" && !isScreenshot(asset),
+  );
+  let clusters: PhotoClusters | undefined;
+
+  async function cacheFingerprint(asset: MediaRef, luminance: Float32Array): Promise<void> {
+    clusters ??= await restoreClusters(core);
+    const fingerprint = computeFingerprint(luminance);
+    const row = fingerprint
+      ? createFingerprintRow(clusters.assignCluster({ asset, fingerprint }), fingerprint)
+      : [];
+    fingerprints.setValue(asset, row);
+  }
+
+  async function scanPhoto(photo: MediaRef, index: number): Promise<void> {
+    const luminance = await readLocalLuminance(core, photo);
+    if (luminance) await cacheFingerprint(photo, luminance);
+    else skippedAssets.add(photo);
+    await reportProgress({ phase: "comparing", processed: index + 1, total: photos.length });
+  }
+
+  await visitInSlices(system, photos, (photo, index) => {
+    const isKnown = fingerprints.getValue(photo) !== undefined;
+    return isKnown || skippedAssets.has(photo) ? undefined : scanPhoto(photo, index);
+  });
+  return photos;
+}
