@@ -49,6 +49,10 @@ export function Routes(): ReactNode {
         getComponent={() => require("./src/features/albums/AlbumAddScreen").AlbumAddScreen}
       />
       <Stack.Screen
+        name="Cleaner"
+        getComponent={() => require("./src/features/cleaner/CleanerScreen").CleanerScreen}
+      />
+      <Stack.Screen
         name="Settings"
         getComponent={() => require("./src/features/settings/SettingsScreen").SettingsScreen}
       />
