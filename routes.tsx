@@ -65,6 +65,15 @@ export function Routes(): ReactNode {
         options={viewerOptions}
         getComponent={() => require("./src/features/viewer/ViewerScreen").ViewerScreen}
       />
+      <Stack.Screen
+        name="Vault"
+        getComponent={() => require("./src/features/vault/VaultScreen").VaultScreen}
+      />
+      <Stack.Screen
+        name="VaultViewer"
+        options={viewerOptions}
+        getComponent={() => require("./src/features/vault/VaultViewerScreen").VaultViewerScreen}
+      />
     </Stack.Navigator>
   );
 }

@@ -27,7 +27,7 @@ export interface TileOptions<Item extends MediaItem> {
   selection: Selection<Item>;
   onOpenItem: (item: Item) => void;
   /** Returns a short text for the tile's top leading corner, such as a file size. */
-  getCaption?: (item: Item) => string;
+  getCaption?: (item: Item) => string | undefined;
 }
 
 interface TileProps<Item extends MediaItem> extends TileOptions<Item> {

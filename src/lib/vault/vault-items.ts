@@ -1,3 +1,4 @@
+import { CodedError } from "../../device/errors";
 import type { MediaItem } from "../grid/media-item";
 import type { VaultEntry, VaultFileRef, VaultListing } from "./vault-entry";
 
@@ -9,6 +10,17 @@ export interface VaultItem extends MediaItem {
   entries: readonly VaultEntry[];
   /** Every file that deleting the item deletes. */
   files: readonly VaultFileRef[];
+}
+
+/** Throws a damage error for an item whose details cannot be read. */
+export function getMainEntry({ id, entries: [entry] }: VaultItem): VaultEntry {
+  if (!entry) throw new CodedError("INVALID_VAULT_FILE", `File ${id} has no readable details.`);
+  return entry;
+}
+
+/** Includes a Live Photo's clip. */
+export function getItemBytes({ entries }: VaultItem): number {
+  return entries.reduce((total, { details }) => total + details.sizeBytes, 0);
 }
 
 function createItem(entry: VaultEntry, clip: VaultEntry | undefined): VaultItem {
@@ -30,7 +42,7 @@ function createItem(entry: VaultEntry, clip: VaultEntry | undefined): VaultItem 
 function createUnreadableItem(file: VaultFileRef, creationTime: number): VaultItem {
   return {
     id: file.id,
-    filename: `Damaged file ${file.id.slice(0, SHORT_ID_LENGTH)}`,
+    filename: `Unreadable file ${file.id.slice(0, SHORT_ID_LENGTH)}`,
     mediaType: "photo",
     width: 0,
     height: 0,

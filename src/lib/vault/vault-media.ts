@@ -3,11 +3,15 @@ import { throwIfCancelled } from "../async/cancellation";
 import type { CoreServices } from "../core-services";
 import type { StreamOptions } from "../files/file-io";
 import { runWithFreeSpace } from "../files/free-space";
+import { createBytesReader } from "../metadata/byte-reader";
+import { readCaptureMetadata } from "../metadata/capture-metadata";
+import type { ItemDetails } from "../viewer/item-details";
 import type { Catalog } from "./catalog";
 import { detectFormat, writePlaintextFile } from "./plaintext-file";
 import { createUriCache } from "./uri-cache";
 import type { VaultEntry } from "./vault-entry";
 import { isDamageError, readThumbnail, streamContent } from "./vault-file";
+import { getMainEntry } from "./vault-items";
 import type { VaultItem } from "./vault-items";
 
 /** About 500 thumbnails. */
@@ -20,24 +24,17 @@ const MAX_THUMBNAIL_SUBSTITUTE_BYTES = 6_000_000;
 /** Decrypts items for display. Only a video is ever written to the disk. */
 export interface VaultMedia {
   getThumbnailUri: (item: VaultItem) => string | Promise<string>;
-  /** Resolves to authenticated bytes. Rejects with code "PHOTO_TOO_LARGE" above 100 MB. */
-  readPhotoBytes: (item: VaultItem, options?: StreamOptions) => Promise<Uint8Array>;
-  /**
-   * Resolves to a `data:` URI for a photo and to a temporary file for a video. Aborting
-   * `controller` stops the decryption and deletes the file.
-   */
-  loadUri: (
+  /** Resolves to a `data:` URI. Above `MAX_PHOTO_BYTES` it is that of the thumbnail. */
+  loadPhotoUri: (item: VaultItem) => Promise<string>;
+  /** Resolves to a temporary file, which is deleted when `signal` aborts or the vault locks. */
+  loadVideoUri: (
     item: VaultItem,
-    controller: AbortController,
-    onBytesProcessed?: StreamOptions["onBytesProcessed"],
+    signal: AbortSignal,
+    onProgress?: (fraction: number) => void,
   ) => Promise<string>;
-  /** Drops every thumbnail and aborts every controller that was passed to `loadUri`. */
+  loadDetails: (item: VaultItem) => Promise<ItemDetails>;
+  /** Drops every thumbnail, stops every decryption and deletes every temporary video. */
   releaseAll: () => void;
-}
-
-function getEntry({ id, entries: [entry] }: VaultItem): VaultEntry {
-  if (!entry) throw new CodedError("INVALID_VAULT_FILE", `File ${id} has no readable details.`);
-  return entry;
 }
 
 export function createVaultMedia(
@@ -46,18 +43,19 @@ export function createVaultMedia(
   markDamaged: (itemId: string) => void,
 ): VaultMedia {
   const thumbnailCache = createUriCache(THUMBNAIL_CACHE_LENGTH);
-  const controllers = new Set<AbortController>();
+  const sessionController = new AbortController();
 
   function reportDamage(item: VaultItem, error: unknown): never {
     if (isDamageError(error)) markDamaged(item.id);
     throw error;
   }
 
-  async function readPhotoBytes(item: VaultItem, options?: StreamOptions): Promise<Uint8Array> {
-    const entry = getEntry(item);
+  /** Resolves to authenticated bytes. */
+  async function readPhotoBytes(item: VaultItem, maxBytes: number): Promise<Uint8Array> {
+    const entry = getMainEntry(item);
     const { sizeBytes } = entry.details;
-    if (sizeBytes > MAX_PHOTO_BYTES) {
-      throw new CodedError("PHOTO_TOO_LARGE", `${sizeBytes} bytes exceed ${MAX_PHOTO_BYTES}.`);
+    if (item.mediaType !== "photo" || sizeBytes > maxBytes) {
+      throw new CodedError("NOT_LOADABLE", `File ${item.id} is no photo within ${maxBytes} bytes.`);
     }
     const bytes = new Uint8Array(sizeBytes);
     let offset = 0;
@@ -65,34 +63,39 @@ export function createVaultMedia(
       bytes.set(chunk, offset);
       offset += chunk.length;
     }
-    await streamContent(getFile(entry), sizeBytes, appendChunk, options);
+    const options = { signal: sessionController.signal };
+    await streamContent(getFile(entry), sizeBytes, appendChunk, options).catch((error: unknown) =>
+      reportDamage(item, error),
+    );
     return bytes;
   }
 
-  async function loadPhotoUri(item: VaultItem, options?: StreamOptions): Promise<string> {
-    const bytes = await readPhotoBytes(item, options);
+  async function readPhotoUri(item: VaultItem, maxBytes: number): Promise<string> {
+    const bytes = await readPhotoBytes(item, maxBytes);
     return device.imaging.createDataUri(bytes, detectFormat(bytes).mime ?? "image/jpeg");
   }
 
   async function loadThumbnailUri(item: VaultItem): Promise<string> {
-    const entry = getEntry(item);
+    const entry = getMainEntry(item);
     const thumbnail = await readThumbnail(getFile(entry), entry).catch(() => null);
     if (thumbnail) return device.imaging.createDataUri(thumbnail, "image/jpeg");
-    if (item.mediaType === "video" || entry.details.sizeBytes > MAX_THUMBNAIL_SUBSTITUTE_BYTES) {
-      throw new Error(`File ${item.id} has no readable thumbnail.`);
-    }
-    return loadPhotoUri(item).catch((error: unknown) => reportDamage(item, error));
+    return readPhotoUri(item, MAX_THUMBNAIL_SUBSTITUTE_BYTES);
   }
 
-  async function loadVideoUri(item: VaultItem, options: StreamOptions): Promise<string> {
-    const entry = getEntry(item);
+  function getThumbnailUri(item: VaultItem): string | Promise<string> {
+    return thumbnailCache.getUri(item.id, () => loadThumbnailUri(item));
+  }
+
+  async function writeVideoFile(
+    entry: VaultEntry,
+    options: Required<StreamOptions>,
+  ): Promise<string> {
     const { uri: directoryUri, release } = await temporaryFiles.createWorkDirectory();
     try {
-      const fileUri = await runWithFreeSpace(device.files, entry.details.sizeBytes, () =>
-        writePlaintextFile(getFile(entry), entry.details, { ...options, directoryUri }),
-      );
+      const plaintextOptions = { ...options, directoryUri };
+      const fileUri = await writePlaintextFile(getFile(entry), entry.details, plaintextOptions);
       throwIfCancelled(options.signal);
-      options.signal?.addEventListener("abort", () => void release());
+      options.signal.addEventListener("abort", () => void release());
       return fileUri;
     } catch (error) {
       await release();
@@ -101,20 +104,36 @@ export function createVaultMedia(
   }
 
   return {
-    getThumbnailUri: (item) => thumbnailCache.getUri(item.id, () => loadThumbnailUri(item)),
-    readPhotoBytes,
-    loadUri(item, controller, onBytesProcessed) {
-      const { signal } = controller;
-      controllers.add(controller);
-      signal.addEventListener("abort", () => controllers.delete(controller));
-      const load = item.mediaType === "video" ? loadVideoUri : loadPhotoUri;
-      return load(item, { signal, onBytesProcessed }).catch((error: unknown) =>
-        reportDamage(item, error),
-      );
+    getThumbnailUri,
+    loadPhotoUri: async (item) =>
+      getMainEntry(item).details.sizeBytes > MAX_PHOTO_BYTES
+        ? getThumbnailUri(item)
+        : readPhotoUri(item, MAX_PHOTO_BYTES),
+    async loadVideoUri(item, callerSignal, onProgress) {
+      const entry = getMainEntry(item);
+      const { sizeBytes } = entry.details;
+      const signal = AbortSignal.any([callerSignal, sessionController.signal]);
+      let processedBytes = 0;
+      function onBytesProcessed(byteCount: number): void {
+        processedBytes += byteCount;
+        onProgress?.(processedBytes / sizeBytes);
+      }
+      return runWithFreeSpace(device.files, sizeBytes, () =>
+        writeVideoFile(entry, { signal, onBytesProcessed }),
+      ).catch((error: unknown) => reportDamage(item, error));
+    },
+    async loadDetails(item) {
+      const details = item.entries[0]?.details;
+      const bytes = await readPhotoBytes(item, MAX_PHOTO_BYTES).catch(() => null);
+      return {
+        sizeBytes: details?.sizeBytes ?? null,
+        albumNames: details?.albums ?? [],
+        metadata: bytes ? await readCaptureMetadata(createBytesReader(bytes), "photo") : {},
+      };
     },
     releaseAll() {
       thumbnailCache.clearUris();
-      for (const controller of controllers) controller.abort();
+      sessionController.abort();
     },
   };
 }

@@ -58,6 +58,8 @@ export interface Vault {
   stopVault: () => void;
 }
 
+export type VaultServices = CoreServices & { vault: Vault };
+
 export function createVault(core: CoreServices): Vault {
   const { device, dialogs, settings, status } = core;
   const store = createStore<VaultState>(() => ({ lockState: "locked", session: null }));

@@ -7,8 +7,8 @@ import { runWithFreeSpace } from "../../files/free-space";
 import { formatCount } from "../../format/quantities";
 import { createId } from "../../ids";
 import { DELETE_BATCH_SIZE, deleteAssetBatch } from "../../library/delete-assets";
-import type { PendingHides } from "../pending-hides";
 import { trackTransfer } from "../transfer-progress";
+import type { VaultServices } from "../vault";
 import { rethrowIfFatal } from "../vault-errors";
 import type { VaultJob } from "../vault-job";
 import { encryptAsset } from "./encrypt-asset";
@@ -61,12 +61,12 @@ async function confirmDeletion({ device, dialogs }: CoreServices, count: number)
  * ends, `pendingHides` removes the copies whose originals remain. Never rejects.
  */
 export async function hideAssets(
-  core: CoreServices & { pendingHides: PendingHides },
+  core: VaultServices,
   job: VaultJob,
   plannedAssets: readonly PlannedAsset[],
   context: JobContext,
 ): Promise<HideResult> {
-  const { device, pendingHides } = core;
+  const { device, vault } = core;
   const totalBytes = sumEstimatedBytes(plannedAssets);
   const progress = trackTransfer(context, "Encrypting", plannedAssets.length, totalBytes);
   const yieldIfDue = createTimeSlicer(device.system);
@@ -112,7 +112,7 @@ export async function hideAssets(
       copies.push(await assignIds(device.crypto, planned));
       await yieldIfDue();
     }
-    await pendingHides.runWithRecords(mapAssetIdsByCopyId(copies), async () =>
+    await vault.pendingHides.runWithRecords(mapAssetIdsByCopyId(copies), async () =>
       deleteOriginals(await listUnchangedIds(await encryptCopies(copies))),
     );
   }

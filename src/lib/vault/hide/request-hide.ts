@@ -1,11 +1,10 @@
 import type { MediaRef } from "../../../device/media";
 import { isCancellation } from "../../async/cancellation";
-import type { CoreServices } from "../../core-services";
 import type { Status } from "../../feedback/status";
 import { assertFreeSpace, describeLowStorage, LowStorageError } from "../../files/free-space";
 import { formatCount, formatNumber } from "../../format/quantities";
 import type { UnlockMethod } from "../key-manager";
-import type { Vault } from "../vault";
+import type { VaultServices } from "../vault";
 import { describeUnlockError, NO_SCREEN_LOCK_MESSAGE } from "../vault-errors";
 import type { VaultJob } from "../vault-job";
 import { hideAssets } from "./hide-assets";
@@ -22,8 +21,6 @@ const NEW_KEY_CONFIRMATION = {
     "under a new key. The earlier files stay on this phone.",
   confirmLabel: "Use a new key",
 };
-
-type HideDependencies = CoreServices & { vault: Vault };
 
 function describeShortfall({ refusedCount, error }: HideResult): string {
   if (error instanceof LowStorageError) return describeLowStorage(error);
@@ -51,7 +48,7 @@ function reportResult(
 
 /** Resolves to null, after telling the owner why, when the hide cannot or should not start. */
 async function prepareHide(
-  { device, dialogs, status, vault }: HideDependencies,
+  { device, dialogs, status, vault }: VaultServices,
   assets: readonly MediaRef[],
 ): Promise<HidePlan | null> {
   if ((await device.authenticator.getSecurityLevel()) === "none") {
@@ -81,7 +78,7 @@ async function prepareHide(
  * `onAccepted` is called once the owner has confirmed and authenticated.
  */
 export function requestHide(
-  services: HideDependencies,
+  services: VaultServices,
   assets: readonly MediaRef[],
   onAccepted?: () => void,
 ): Promise<void> {
@@ -92,7 +89,7 @@ export function requestHide(
     if (job.isKeyLost && !(await dialogs.requestConfirmation(NEW_KEY_CONFIRMATION))) return;
     onAccepted?.();
     const result = await status.runJob("Encrypting", (context) =>
-      hideAssets({ ...services, pendingHides: vault.pendingHides }, job, plannedAssets, context),
+      hideAssets(services, job, plannedAssets, context),
     );
     if (result.hiddenCount > 0) vault.flags.setFlag("hasHiddenBefore", true);
     reportResult(status, result, plannedAssets.length, isIos);

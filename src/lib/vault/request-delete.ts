@@ -1,0 +1,60 @@
+import { createTimeSlicer } from "../async/time-slice";
+import { formatCount, formatNumber } from "../format/quantities";
+import type { VaultServices } from "./vault";
+import type { VaultItem } from "./vault-items";
+import type { VaultSession } from "./vault-session";
+
+/** Asks for confirmation, then deletes `items` of the unlocked vault permanently. */
+export function requestDelete(
+  { device, dialogs, status, vault }: VaultServices,
+  items: readonly VaultItem[],
+  onAccepted?: () => void,
+): Promise<void> {
+  return vault.runCommand(async () => {
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: `Delete ${formatCount(items.length)} permanently?`,
+      message: "Vault items don't go to Trash. Only a backup can bring them back.",
+      confirmLabel: "Delete",
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    onAccepted?.();
+
+    const yieldIfDue = createTimeSlicer(device.system);
+    let deletedCount = 0;
+    try {
+      await vault.runJob(async (job) => {
+        for (const { files } of items) {
+          for (const file of files) await job.deleteFile(file);
+          deletedCount += 1;
+          await yieldIfDue();
+        }
+      });
+      status.showMessage(`${formatCount(deletedCount)} deleted`);
+    } catch {
+      const counts = `${formatNumber(deletedCount)} of ${formatNumber(items.length)}`;
+      status.showError(`${counts} deleted. A file couldn't be removed. Try again.`);
+    }
+  });
+}
+
+/** Asks for confirmation, then deletes the files whose key is lost. */
+export async function requestLostFileRemoval(
+  { dialogs, status }: VaultServices,
+  session: VaultSession,
+): Promise<void> {
+  const fileCount = formatCount(session.store.getState().lostFileCount, "file");
+  const isConfirmed = await dialogs.requestConfirmation({
+    title: `Remove ${fileCount} permanently?`,
+    message: "This phone no longer has their key. The items that you can see in the vault stay.",
+    confirmLabel: "Remove",
+    isDestructive: true,
+  });
+  if (!isConfirmed) return;
+  try {
+    await session.deleteLostFiles();
+    status.showMessage(`${fileCount} removed`);
+  } catch {
+    status.showError("Some files couldn't be removed. Try again.");
+  }
+}
