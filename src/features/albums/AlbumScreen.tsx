@@ -2,6 +2,7 @@ import { useState } from "react";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
 
+import { useAlbumName } from "../../actions/albums/use-album-summaries";
 import { AssetSelectionScreen } from "../../actions/AssetSelectionScreen";
 import { PlaySlideshowButton } from "../../actions/PlaySlideshowButton";
 import type { MediaRef } from "../../device/media";
@@ -22,9 +23,9 @@ import { UserAlbumMenu } from "./UserAlbumMenu";
 export function AlbumScreen({ navigation, route }: ScreenProps<"Album">): ReactNode {
   const { source } = route.params;
   const { albumId } = source;
-  const { albums, library } = useServices();
+  const { albums } = useServices();
   const userAlbum = useStore(albums.store, (userAlbums) => findAlbum(userAlbums, albumId));
-  const deviceAlbum = useStore(library.store, (state) => findAlbum(state.deviceAlbums, albumId));
+  const name = useAlbumName(albumId);
   const itemCount = useAssetList(source).length;
   const [selection] = useState(createSelection<MediaRef>);
   const hasSelection = useStore(selection.store, (state) => state.selectedIds.size > 0);
@@ -35,7 +36,7 @@ export function AlbumScreen({ navigation, route }: ScreenProps<"Album">): ReactN
   }
 
   const header = (
-    <Header title={(userAlbum ?? deviceAlbum)?.name ?? "Album"}>
+    <Header title={name ?? "Album"}>
       <PlaySlideshowButton source={source} />
       {userAlbum && <UserAlbumMenu album={userAlbum} />}
     </Header>

@@ -112,6 +112,8 @@ export function GridList<Item extends MediaItem>({
             showsVerticalScrollIndicator={!isGroupedByDate}
             onScroll={handleScroll}
             onContentSizeChange={retryScroll}
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
             scrollEventThrottle={16}
             contentContainerStyle={{ paddingBottom: contentHeight - bandsHeight }}
           />

@@ -20,6 +20,8 @@ export const formatYear = createDateFormatter({ year: "numeric" });
 export const formatMonth = createDateFormatter({ month: "long", year: "numeric" });
 /** "Mar 14, 2021" */
 export const formatDate = createDateFormatter({ day: "numeric", month: "short", year: "numeric" });
+/** "Sun" */
+export const formatWeekdayName = createDateFormatter({ weekday: "short" });
 /** "4:05 PM" */
 export const formatTime = createDateFormatter({ hour: "numeric", minute: "2-digit" });
 

@@ -29,7 +29,7 @@ export interface Albums extends Persisted<readonly UserAlbum[]> {
 
 export function findAlbum<Album extends NamedAlbum>(
   albums: readonly Album[],
-  albumId: string,
+  albumId: string | undefined,
 ): Album | undefined {
   return albums.find((album) => album.id === albumId);
 }
