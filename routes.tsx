@@ -61,6 +61,19 @@ export function Routes(): ReactNode {
         getComponent={() => require("./src/features/settings/PrivacyScreen").PrivacyScreen}
       />
       <Stack.Screen
+        name="Search"
+        getComponent={() => require("./src/features/search/SearchScreen").SearchScreen}
+      />
+      <Stack.Screen
+        name="Trash"
+        getComponent={() => require("./src/features/trash/TrashScreen").TrashScreen}
+      />
+      <Stack.Screen
+        name="TrashViewer"
+        options={viewerOptions}
+        getComponent={() => require("./src/features/trash/TrashViewerScreen").TrashViewerScreen}
+      />
+      <Stack.Screen
         name="Viewer"
         options={viewerOptions}
         getComponent={() => require("./src/features/viewer/ViewerScreen").ViewerScreen}

@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
-import { useStore } from "zustand";
 
 import type { MediaRef } from "../device/media";
 import type { ScreenLayoutProps } from "../kit/layout/Screen";
 import { SelectionScreen } from "../kit/layout/SelectionScreen";
 import { Toolbar } from "../kit/layout/Toolbar";
 import type { Selection } from "../lib/grid/selection";
-import type { CommandTarget } from "./command-target";
+import { useSelectionTarget } from "./command-target";
 import { useAddToAlbumCommand } from "./use-add-to-album-command";
 import { useFavoriteCommand } from "./use-favorite-command";
 import { useHideCommand } from "./use-hide-command";
@@ -18,11 +17,7 @@ export interface AssetSelectionProps {
 }
 
 function AssetToolbar({ selection }: AssetSelectionProps): ReactNode {
-  const target: CommandTarget = {
-    assetIds: useStore(selection.store, (state) => state.selectedIds),
-    getAssets: selection.getSelectedItems,
-    onAccepted: selection.exitSelection,
-  };
+  const target = useSelectionTarget(selection);
   const commands = [
     useFavoriteCommand(target),
     useAddToAlbumCommand(target),

@@ -6,6 +6,10 @@ import { createAlbumPicker } from "./organize/album-picker";
 import type { AlbumPicker } from "./organize/album-picker";
 import { createAlbumSummaries } from "./organize/album-summaries";
 import type { AlbumSummaries } from "./organize/album-summaries";
+import { createTrashDeletion } from "./organize/trash-deletion";
+import type { TrashDeletion } from "./organize/trash-deletion";
+import { createSearch } from "./search/search";
+import type { Search } from "./search/search";
 import { createAssetSharing } from "./sharing/asset-sharing";
 import type { AssetSharing } from "./sharing/asset-sharing";
 import type { ReadonlyStore } from "./store";
@@ -18,6 +22,8 @@ export interface Services extends CoreServices {
   albumPicker: AlbumPicker;
   albumSummaries: AlbumSummaries;
   assetSharing: AssetSharing;
+  search: Search;
+  trashDeletion: TrashDeletion;
   vault: Vault;
   /** The first instant of the current local day. */
   today: ReadonlyStore<number>;
@@ -48,6 +54,8 @@ export async function startServices(device: Device): Promise<Services> {
     albumPicker: createAlbumPicker(),
     albumSummaries: createAlbumSummaries(core),
     assetSharing: createAssetSharing(core),
+    search: createSearch(core, today.store),
+    trashDeletion: createTrashDeletion(core),
     vault,
     today: today.store,
     stopServices: () => subscriptions.forEach((unsubscribe) => unsubscribe()),

@@ -6,7 +6,7 @@ import { createPersistedValue } from "../storage/persisted-value";
 import type { Persisted, PersistenceDependencies } from "../storage/persisted-value";
 
 /** The time at which each asset was trashed, by asset id. */
-type TrashTimes = ReadonlyMap<string, number>;
+export type TrashTimes = ReadonlyMap<string, number>;
 
 /** Trash only hides assets. Their files stay in the device's library. */
 export interface Trash extends Persisted<TrashTimes>, AssetTable {
