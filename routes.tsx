@@ -79,6 +79,7 @@ export function Routes(): ReactNode {
         getComponent={() => require("./src/features/viewer/ViewerScreen").ViewerScreen}
       />
       <Stack.Screen
+<<<<<<< Updated upstream
         name="Vault"
         getComponent={() => require("./src/features/vault/VaultScreen").VaultScreen}
       />
@@ -86,6 +87,12 @@ export function Routes(): ReactNode {
         name="VaultViewer"
         options={viewerOptions}
         getComponent={() => require("./src/features/vault/VaultViewerScreen").VaultViewerScreen}
+=======
+        name="Editor"
+        // From iOS 26 the back gesture can start anywhere, which would capture crop and pen drags.
+        options={{ ...viewerOptions, fullScreenGestureEnabled: false }}
+        getComponent={() => require("./src/features/editor/EditorScreen").EditorScreen}
+>>>>>>> Stashed changes
       />
     </Stack.Navigator>
   );

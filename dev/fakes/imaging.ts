@@ -17,6 +17,7 @@ import { isInCloud } from "./library/asset-files";
 import { readMediaMetadata } from "./library/metadata";
 import { type Bitmap, openBitmap, renderBitmap } from "./pictures/bitmap";
 import { generateImage } from "./pictures/generate-image";
+import { embedProfile, readRgbProfile } from "./pictures/icc-profile";
 import { convertToJpeg, needsConversion, openImage } from "./pictures/open-image";
 import type { Disk } from "./world/disk";
 import { writeFileAtomically } from "./world/json-file";
@@ -63,7 +64,12 @@ function encodeBitmap(bitmap: Bitmap, { format, quality }: ImageSaveOptions): Pr
     .toBuffer();
 }
 
-export function createImageHandle(disk: Disk, initialBitmap: Bitmap): ImageHandle {
+/** `iccProfile` is the color space of the pixels, when it is not sRGB. */
+export function createImageHandle(
+  disk: Disk,
+  initialBitmap: Bitmap,
+  iccProfile?: Buffer,
+): ImageHandle {
   let retainedBitmap: Bitmap | null = initialBitmap;
 
   function getBitmap(): Bitmap {
@@ -80,11 +86,12 @@ export function createImageHandle(disk: Disk, initialBitmap: Bitmap): ImageHandl
       for (const operation of operations) {
         bitmap = await renderBitmap(applyOperation(openBitmap(bitmap), operation));
       }
-      return createImageHandle(disk, bitmap);
+      return createImageHandle(disk, bitmap, iccProfile);
     },
     saveFile: async (options) => {
       const extension = options.format === "png" ? "png" : "jpg";
-      const bytes = await encodeBitmap(getBitmap(), options);
+      const file = await encodeBitmap(getBitmap(), options);
+      const bytes = iccProfile ? embedProfile(file, options.format, iccProfile) : file;
       return saveTemporaryFile(disk, MANIPULATOR_DIRECTORY_URI, extension, bytes);
     },
     release: async () => {
@@ -93,20 +100,28 @@ export function createImageHandle(disk: Disk, initialBitmap: Bitmap): ImageHandl
   };
 }
 
-/** Opens a file URI, a `MediaRef.uri` or a base64 `data:` URI. */
-export function openImageUri(world: World, uri: string): Promise<Sharp> {
-  if (uri.startsWith("data:")) return openImage(Buffer.from(uri.split(",")[1] ?? "", "base64"));
+/** Reads a file URI, a `MediaRef.uri` or a base64 `data:` URI. */
+async function readImageUri(world: World, uri: string): Promise<Buffer> {
+  if (uri.startsWith("data:")) return Buffer.from(uri.split(",")[1] ?? "", "base64");
   const assetId = parseAssetId(uri);
   const record = assetId === null ? null : getVisibleRecord(world, assetId);
   if (record && isInCloud(world, record)) world.cloudDownloadIds.push(record.id);
-  return openImage(fs.readFileSync(world.disk.resolveUri(record?.fileUri ?? uri).filePath));
+  return fs.promises.readFile(world.disk.resolveUri(record?.fileUri ?? uri).filePath);
+}
+
+export async function openImageUri(world: World, uri: string): Promise<Sharp> {
+  return openImage(await readImageUri(world, uri));
 }
 
 export function createFakeImaging(world: World): Imaging {
   const { disk } = world;
   return {
-    loadImage: async (uri) =>
-      createImageHandle(disk, await renderBitmap(await openImageUri(world, uri))),
+    loadImage: async (uri) => {
+      const bytes = await readImageUri(world, uri);
+      const iccProfile = await readRgbProfile(bytes);
+      const image = await openImage(bytes, { ignoreIcc: iccProfile !== undefined });
+      return createImageHandle(disk, await renderBitmap(image), iccProfile);
+    },
     // Node has no video decoder, so the frame is generated. The page draws the real frame.
     extractVideoFrame: async (fileUri) => {
       const { width, height } = await readMediaMetadata(disk.resolveUri(fileUri).filePath, "video");

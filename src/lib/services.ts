@@ -1,6 +1,8 @@
 import type { Device } from "../device/device";
 import { createCoreServices } from "./core-services";
 import type { CoreServices } from "./core-services";
+import { createUnsavedEdits } from "./editor/unsaved-edits";
+import type { UnsavedEdits } from "./editor/unsaved-edits";
 import { watchLibrary } from "./library/watch-library";
 import { createAlbumPicker } from "./organize/album-picker";
 import type { AlbumPicker } from "./organize/album-picker";
@@ -22,8 +24,12 @@ export interface Services extends CoreServices {
   albumPicker: AlbumPicker;
   albumSummaries: AlbumSummaries;
   assetSharing: AssetSharing;
+<<<<<<< Updated upstream
   search: Search;
   trashDeletion: TrashDeletion;
+=======
+  unsavedEdits: UnsavedEdits;
+>>>>>>> Stashed changes
   vault: Vault;
   /** The first instant of the current local day. */
   today: ReadonlyStore<number>;
@@ -54,8 +60,12 @@ export async function startServices(device: Device): Promise<Services> {
     albumPicker: createAlbumPicker(),
     albumSummaries: createAlbumSummaries(core),
     assetSharing: createAssetSharing(core),
+<<<<<<< Updated upstream
     search: createSearch(core, today.store),
     trashDeletion: createTrashDeletion(core),
+=======
+    unsavedEdits: createUnsavedEdits(),
+>>>>>>> Stashed changes
     vault,
     today: today.store,
     stopServices: () => subscriptions.forEach((unsubscribe) => unsubscribe()),

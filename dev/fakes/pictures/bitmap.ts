@@ -1,6 +1,6 @@
 import sharp, { type Sharp } from "sharp";
 
-/** Interleaved 8-bit sRGB pixels, top row first. */
+/** Interleaved 8-bit pixels, top row first. */
 export interface Bitmap {
   pixels: Uint8Array | Uint8ClampedArray;
   width: number;

@@ -1,4 +1,6 @@
-import type { Bitmap } from "./bitmap";
+import type { Sharp } from "sharp";
+
+import { openBitmap } from "./bitmap";
 
 const BI_RGB = 0;
 const BI_BITFIELDS = 3;
@@ -9,8 +11,11 @@ export function isBmp(bytes: Buffer): boolean {
   return bytes.toString("latin1", 0, 2) === "BM";
 }
 
-/** Decodes an uncompressed BGR or BGRA file, which phones read and sharp does not. */
-export function decodeBmp(bytes: Buffer): Bitmap {
+/**
+ * Opens an uncompressed BGR or BGRA file, which phones read and sharp does not. As on a phone, no
+ * JavaScript runs per pixel, which would distort the benchmarks.
+ */
+export function openBmp(bytes: Buffer): Sharp {
   const pixelOffset = bytes.readUInt32LE(10);
   const width = bytes.readInt32LE(18);
   const isTopDown = bytes.readInt32LE(22) < 0;
@@ -25,17 +30,17 @@ export function decodeBmp(bytes: Buffer): Bitmap {
 
   const hasAlpha =
     bitCount === 32 && bytes.readUInt32LE(14) >= V3_HEADER_BYTES && bytes.readUInt32LE(66) !== 0;
-  const channels = hasAlpha ? 4 : 3;
-  const pixels = new Uint8Array(width * height * channels);
-  let target = 0;
-  for (let row = 0; row < height; row++) {
-    let source = pixelOffset + (isTopDown ? row : height - 1 - row) * rowBytes;
-    for (let column = 0; column < width; column++, source += bitCount / 8) {
-      pixels[target++] = bytes[source + 2] ?? 0;
-      pixels[target++] = bytes[source + 1] ?? 0;
-      pixels[target++] = bytes[source] ?? 0;
-      if (hasAlpha) pixels[target++] = bytes[source + 3] ?? 0;
-    }
-  }
-  return { pixels, width, height, channels };
+  const channels = bitCount === 32 ? 4 : 3;
+  const rows = Array.from({ length: height }, (_, row) => {
+    const start = pixelOffset + (isTopDown ? row : height - 1 - row) * rowBytes;
+    return bytes.subarray(start, start + width * channels);
+  });
+  const isContiguous = isTopDown && rowBytes === width * channels;
+  const pixels = isContiguous ? bytes.subarray(pixelOffset) : Buffer.concat(rows);
+  const image = openBitmap({ pixels, width, height, channels }).recomb([
+    [0, 0, 1],
+    [0, 1, 0],
+    [1, 0, 0],
+  ]);
+  return hasAlpha ? image : image.removeAlpha();
 }

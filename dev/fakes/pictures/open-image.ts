@@ -1,7 +1,7 @@
-import sharp, { type Sharp } from "sharp";
+import sharp, { type Sharp, type SharpOptions } from "sharp";
 
 import { openBitmap } from "./bitmap";
-import { decodeBmp, isBmp } from "./bmp";
+import { isBmp, openBmp } from "./bmp";
 
 function isHeic(bytes: Buffer): boolean {
   return /^ftyp(hei[cx]|hev[cx]|m[is]f1)/.test(bytes.toString("latin1", 4, 12));
@@ -12,9 +12,9 @@ function isTiff(bytes: Buffer): boolean {
 }
 
 /** Returns an upright pipeline. An empty or truncated file fails here or when it is rendered. */
-export async function openImage(bytes: Buffer): Promise<Sharp> {
-  if (isBmp(bytes)) return openBitmap(decodeBmp(bytes));
-  if (!isHeic(bytes)) return sharp(bytes, { failOn: "truncated", autoOrient: true });
+export async function openImage(bytes: Buffer, options?: SharpOptions): Promise<Sharp> {
+  if (isBmp(bytes)) return openBmp(bytes);
+  if (!isHeic(bytes)) return sharp(bytes, { failOn: "truncated", autoOrient: true, ...options });
   // Imported on demand: it compiles WebAssembly, which `node --jitless` lacks.
   const { default: decodeHeic } = await import("heic-decode");
   const { data, width, height } = await decodeHeic({ buffer: bytes });

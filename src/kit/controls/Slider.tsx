@@ -45,7 +45,8 @@ export function Slider({
       onValueChange={(shiftedValue) => onChange(shiftedValue + min)}
       onSlidingComplete={(shiftedValue) => onChangeEnd?.(shiftedValue + min)}
       tapToSeek
-      minimumTrackTintColor={palette.text}
+      // A signed range starts from its middle, so a fill from the left end would mislead.
+      minimumTrackTintColor={min < 0 ? palette.textDisabled : palette.text}
       maximumTrackTintColor={palette.textDisabled}
       thumbTintColor={palette.text}
       style={[styles.slider, style]}

@@ -28,6 +28,8 @@ export interface TiffBlock {
 /** Offsets in `Entry` and `Directory` are relative to the file. */
 export interface Entry {
   tag: number;
+  type: number;
+  count: number;
   text: string;
   valueBytes: number;
   /** Meaningful for a directory pointer, and for a value that does not fit in the entry. */
@@ -51,10 +53,13 @@ export async function openBlock(reader: TextReader, start: number): Promise<Tiff
 
 function parseEntry({ start, isLittleEndian }: TiffBlock, text: string): Entry {
   const type = readInteger(text, 2, 2, isLittleEndian);
+  const count = readInteger(text, 4, 4, isLittleEndian);
   return {
     tag: readInteger(text, 0, 2, isLittleEndian),
+    type,
+    count,
     text,
-    valueBytes: (VALUE_BYTES[type] ?? 1) * readInteger(text, 4, 4, isLittleEndian),
+    valueBytes: (VALUE_BYTES[type] ?? 1) * count,
     targetOffset: start + readInteger(text, 8, POINTER_BYTES, isLittleEndian),
   };
 }
