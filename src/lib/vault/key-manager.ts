@@ -112,8 +112,23 @@ export function createKeyManager(
     return null;
   }
 
-  /** Reads every device entry, and repairs the one of `biometricKey`. */
-  async function readDeviceKeys(
+  /**
+   * Reads the device entry, and repairs a missing one from the biometric entry. Resolves to null
+   * only when both are gone. The owner must have authenticated.
+   */
+  async function readKey(keyId: string, biometricKey: VaultKey | null): Promise<VaultKey | null> {
+    const knownKey = biometricKey?.id === keyId ? biometricKey : null;
+    const [deviceRead] = await Promise.allSettled([readKeyEntry(device, keyId, "device")]);
+    if (deviceRead.status === "fulfilled" && deviceRead.value) return deviceRead.value;
+    if (deviceRead.status === "rejected" && !knownKey) throw deviceRead.reason;
+
+    const hasBiometrics = (await device.authenticator.getSecurityLevel()) === "strongBiometric";
+    const key = knownKey ?? (hasBiometrics ? await readBiometricKey([keyId]) : null);
+    if (key) await Promise.allSettled([writeKeyEntry(device, key, "device")]);
+    return key;
+  }
+
+  async function readKeys(
     keyIds: readonly string[],
     biometricKey: VaultKey | null,
   ): Promise<Pick<KeyGrant, "keys" | "lostKeyIds">> {
@@ -121,17 +136,10 @@ export function createKeyManager(
     const lostKeyIds: string[] = [];
     const errors: unknown[] = [];
     for (const keyId of keyIds) {
-      const [read] = await Promise.allSettled([readKeyEntry(device, keyId, "device")]);
-      if (read.status === "fulfilled" && read.value) {
-        keys.push(read.value);
-      } else if (keyId === biometricKey?.id) {
-        keys.push(biometricKey);
-        await Promise.allSettled([writeKeyEntry(device, biometricKey, "device")]);
-      } else if (read.status === "fulfilled") {
-        lostKeyIds.push(keyId);
-      } else {
-        errors.push(read.reason);
-      }
+      const [read] = await Promise.allSettled([readKey(keyId, biometricKey)]);
+      if (read.status === "rejected") errors.push(read.reason);
+      else if (read.value) keys.push(read.value);
+      else lostKeyIds.push(keyId);
     }
     // A rejected read never means that the key is lost.
     if (keys.length === 0 && errors.length > 0) throw errors[0];
@@ -152,7 +160,7 @@ export function createKeyManager(
 
     const biometricKey = usesBiometrics ? await readBiometricKey(keyIds) : null;
     if (!biometricKey) await authenticateOwner();
-    const { keys, lostKeyIds } = await readDeviceKeys(keyIds, biometricKey);
+    const { keys, lostKeyIds } = await readKeys(keyIds, biometricKey);
     const lostFileCount = (await directory.listFiles(lostKeyIds)).length;
     const needsBiometricEntry = usesBiometrics && !biometricKey && keys.length > 0;
     if (keys.length === 0 && lostFileCount === 0) keys.push(await createKey());

@@ -26,15 +26,15 @@ export interface PendingHides {
 
 /** Erases what the app stores in plaintext about assets that have left the library. */
 async function eraseTraces(core: CoreServices, assetIds: readonly string[]): Promise<void> {
-  const { device, library, assetTables, temporaryFiles } = core;
+  const { device, library, assetCaches, assetOverrides, assetTables, temporaryFiles } = core;
   library.removeAssets(assetIds);
   // Under limited access a missing asset may only have been deselected, and its rows must survive.
-  if ((await device.media.getAccess()).level === "full") {
-    for (const table of assetTables) table.eraseRows(assetIds);
-  }
+  const hasFullAccess = (await device.media.getAccess()).level === "full";
+  for (const table of hasFullAccess ? assetTables : [assetCaches]) table.eraseRows(assetIds);
   await device.thumbnails.clearCaches();
   await device.files.deleteEntry(temporaryFiles.shareDirectoryUri);
-  await core.assetOverrides.flush();
+  await assetOverrides.flush();
+  await assetCaches.flush();
 }
 
 export function createPendingHides(core: CoreServices, directory: VaultDirectory): PendingHides {
@@ -55,15 +55,21 @@ export function createPendingHides(core: CoreServices, directory: VaultDirectory
     await flush();
   }
 
+  async function listAllFiles(): Promise<VaultFileRef[]> {
+    return directory.listFiles(await directory.listKeyIds());
+  }
+
+  /** An asset that disappeared before it was copied, as on a removed SD card, keeps its rows. */
   async function keepCopies(records: PendingRecords): Promise<void> {
     if (records.size === 0) return;
-    await eraseTraces(core, [...records.values()]);
+    const copiedAssetIds = (await listAllFiles()).flatMap(({ id }) => records.get(id) ?? []);
+    await eraseTraces(core, copiedAssetIds);
     await removeRecords([...records.keys()]);
   }
 
   async function deleteCopies(itemIds: ReadonlySet<string>): Promise<void> {
     if (itemIds.size === 0) return;
-    for (const file of await directory.listFiles(await directory.listKeyIds())) {
+    for (const file of await listAllFiles()) {
       if (itemIds.has(file.id)) await directory.deleteFile(file);
     }
     await removeRecords([...itemIds]);

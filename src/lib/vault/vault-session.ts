@@ -93,6 +93,7 @@ export function openSession(
       isClosed = true;
       keyring.dropKeys();
       media.releaseAll();
+      store.setState({ items: [] });
     },
   };
 }

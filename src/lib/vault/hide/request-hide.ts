@@ -13,6 +13,7 @@ import { listHideNotices } from "./hide-notices";
 import { getRequiredBytes, planHide } from "./hide-plan";
 import type { HidePlan } from "./hide-plan";
 
+const NOTHING_MOVED_MESSAGE = "Nothing was moved to the vault";
 const RECENTLY_DELETED_NOTE = "Photos keeps originals in Recently Deleted. Delete them there too.";
 const NEW_KEY_CONFIRMATION = {
   title: "Vault key unavailable",
@@ -22,10 +23,14 @@ const NEW_KEY_CONFIRMATION = {
   confirmLabel: "Use a new key",
 };
 
-function describeShortfall({ refusedCount, error }: HideResult): string {
-  if (error instanceof LowStorageError) return describeLowStorage(error);
-  if (refusedCount > 0 || isCancellation(error)) return "The rest stayed in your library.";
-  return "An item couldn't be read or saved. Try again.";
+function wasDeclined({ refusedCount, error }: HideResult): boolean {
+  return refusedCount > 0 || isCancellation(error);
+}
+
+function describeShortfall(result: HideResult): string {
+  if (result.error instanceof LowStorageError) return describeLowStorage(result.error);
+  if (wasDeclined(result)) return "The rest stayed in your library.";
+  return "A file couldn't be read or saved. Check your library and try again.";
 }
 
 function reportResult(
@@ -34,15 +39,18 @@ function reportResult(
   totalCount: number,
   isIos: boolean,
 ): void {
-  const { hiddenCount, refusedCount, error } = result;
-  const note = isIos && hiddenCount > 0 ? ` ${RECENTLY_DELETED_NOTE}` : "";
+  const { hiddenCount } = result;
   if (hiddenCount === totalCount) {
-    status.showMessage(`${formatCount(hiddenCount)} moved to the vault${note && `.${note}`}`);
-  } else if (hiddenCount === 0 && (refusedCount > 0 || isCancellation(error))) {
-    status.showMessage("Nothing was moved to the vault");
-  } else {
+    const summary = `${formatCount(hiddenCount)} moved to the vault`;
+    status.showMessage(isIos ? `${summary}. ${RECENTLY_DELETED_NOTE}` : summary);
+  } else if (hiddenCount > 0) {
     const counts = `${formatNumber(hiddenCount)} of ${formatNumber(totalCount)}`;
-    status.showError(`${counts} moved to the vault. ${describeShortfall(result)}${note}`);
+    const summary = `${counts} moved to the vault. ${describeShortfall(result)}`;
+    status.showError(isIos ? `${summary} ${RECENTLY_DELETED_NOTE}` : summary);
+  } else if (wasDeclined(result)) {
+    status.showMessage(NOTHING_MOVED_MESSAGE);
+  } else {
+    status.showError(describeShortfall(result));
   }
 }
 
@@ -105,7 +113,7 @@ export function requestHide(
         onPress: () => void vault.runCommand(() => authenticateAndHide(plan, "passcode")),
       };
       const errorText = describeUnlockError(error);
-      if (errorText === null) status.showMessage("Nothing was moved to the vault", retry);
+      if (errorText === null) status.showMessage(NOTHING_MOVED_MESSAGE, retry);
       else status.showError(errorText, retry);
     }
   }
