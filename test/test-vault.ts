@@ -1,4 +1,5 @@
 import { createHash } from "node:crypto";
+import fs from "node:fs";
 
 import type { PhoneControls } from "../dev/fakes/controls";
 import type { AssetInput } from "../dev/fakes/library/stored-assets";
@@ -34,6 +35,11 @@ export async function launchVaultApp(phone: TestPhone) {
 
 export async function createVaultApp(options?: TestPhoneOptions) {
   return launchVaultApp(await createTestPhone(options));
+}
+
+export async function restartVaultApp({ app, phone }: { app: Services; phone: TestPhone }) {
+  app.stopServices();
+  return launchVaultApp(await phone.restart());
 }
 
 /** Adds small photos to the library, and resolves to them once the app has listed them. */
@@ -90,6 +96,11 @@ export function hashLibraryContents(controls: PhoneControls): string[] {
 
 export function listVaultFiles(controls: PhoneControls): string[] {
   return controls.listAppFiles().filter((filePath) => filePath.endsWith(".vault"));
+}
+
+export function corruptFileByte(filePath: string, offset: number): void {
+  const bytes = fs.readFileSync(filePath);
+  fs.writeFileSync(filePath, bytes.with(offset, bytes.at(offset)! ^ 0xff));
 }
 
 /** Returns the app's files other than stored values and complete vault files. */
