@@ -32,7 +32,7 @@ function getItemLayout(
 
 /** A `FlatList` with fixed cells opens at any index without laying out the cells before it. */
 export function Filmstrip<Item extends MediaItem>({
-  position: { items, index: currentIndex, setIndex },
+  position: { items, index: currentIndex, moveBy },
   source,
   width,
 }: FilmstripProps<Item>): ReactNode {
@@ -67,7 +67,7 @@ export function Filmstrip<Item extends MediaItem>({
       renderItem={({ item, index }) => (
         <Touchable
           aria-label={`Show ${item.filename}${index === currentIndex ? ", current" : ""}`}
-          onPress={() => setIndex(index)}
+          onPress={() => moveBy(index - currentIndex)}
           style={[styles.cell, index === currentIndex && styles.currentCell]}
         >
           <View style={[styles.picture, index === currentIndex && styles.currentPicture]}>

@@ -1,30 +1,29 @@
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import type { ReactNode } from "react";
 import { useSharedValue } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { formatDate, formatTime } from "../../lib/format/dates";
 import type { MediaItem } from "../../lib/grid/media-item";
-import { DOUBLE_TAP_SCALE } from "../../lib/viewer/geometry";
 import type { Size } from "../../lib/viewer/geometry";
 import type { Command } from "../controls/command";
 import { BackButton } from "../layout/Header";
 import { Toolbar } from "../layout/Toolbar";
 import { MenuButton } from "../overlays/MenuButton";
 import type { MenuCommand } from "../overlays/MenuButton";
-import { useAppNavigation } from "../routes";
 import { Filmstrip } from "./Filmstrip";
 import { InfoSheet } from "./InfoSheet";
+import { MediaPage } from "./MediaPage";
 import { Pager } from "./Pager";
-import { PhotoPage } from "./PhotoPage";
+import type { PagerHandle } from "./Pager";
+import { PullSurface } from "./PullSurface";
 import { Stage } from "./Stage";
 import { useVideoPlayback } from "./use-video-playback";
 import type { ViewerPosition } from "./use-viewer-position";
-import { animateZoom, useZoom } from "./use-zoom";
 import { VideoControls } from "./VideoControls";
-import { VideoPage } from "./VideoPage";
 import type { ViewerSource } from "./viewer-source";
 import { TitlePill, ViewerBars } from "./ViewerBars";
+import type { ZoomControl, ZoomHandle } from "./Zoomable";
 
 interface MediaViewerProps<Item> {
   position: ViewerPosition<Item>;
@@ -42,15 +41,17 @@ function ViewerContent<Item extends MediaItem>({
   commands,
   menuCommands = [],
 }: MediaViewerProps<Item> & { item: Item; viewport: Size }): ReactNode {
-  const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const [areBarsVisible, setAreBarsVisible] = useState(true);
   const [isInfoOpen, setIsInfoOpen] = useState(false);
   const [isMuted, setIsMuted] = useState(false);
+  const [isZoomed, setIsZoomed] = useState(false);
   const pullDistance = useSharedValue(0);
-  const { zoomValues, isZoomed } = useZoom(item.id, viewport);
+  const pagerRef = useRef<PagerHandle>(null);
+  const zoomRef = useRef<ZoomHandle>(null);
   const playback = useVideoPlayback(item, source);
   const { player } = playback;
+  const isPhoto = item.mediaType === "photo";
 
   useEffect(() => {
     // oxlint-disable-next-line react/immutability -- expo-video controls a player by assignment.
@@ -68,17 +69,37 @@ function ViewerContent<Item extends MediaItem>({
   const zoomCommand: Command = {
     label: isZoomed ? "Zoom out" : "Zoom in",
     icon: isZoomed ? "contract-outline" : "expand-outline",
-    onPress: () =>
-      animateZoom(zoomValues, item.id, { scale: isZoomed ? 1 : DOUBLE_TAP_SCALE, x: 0, y: 0 }),
+    onPress: () => zoomRef.current?.toggleZoom(),
+  };
+  const hideBarsCommand: Command = {
+    label: "Full screen",
+    icon: "scan-outline",
+    onPress: () => setAreBarsVisible(false),
+  };
+  const viewCommands = isPhoto ? [zoomCommand, hideBarsCommand] : [hideBarsCommand];
+  const zoomControl: ZoomControl = {
+    ref: zoomRef,
+    isZoomed,
+    onZoomedChange: setIsZoomed,
+    onEdgeSwipe: (direction) => {
+      if (direction === "left") pagerRef.current?.showNextPage();
+      if (direction === "right") pagerRef.current?.showPreviousPage();
+    },
   };
 
-  function renderItem(pageItem: Item): ReactNode {
-    const isCurrent = pageItem === item;
-    const pageProps = { item: pageItem, source, viewport };
-    return pageItem.mediaType === "video" ? (
-      <VideoPage {...pageProps} playback={isCurrent ? playback : undefined} />
-    ) : (
-      <PhotoPage {...pageProps} isZoomed={isCurrent && isZoomed} />
+  function renderPage(offset: number): ReactNode {
+    const pageItem = position.items[position.index + offset];
+    return (
+      pageItem && (
+        <MediaPage
+          key={pageItem.id}
+          item={pageItem}
+          source={source}
+          viewport={viewport}
+          isZoomable
+          {...(offset === 0 && { playback, zoomControl })}
+        />
+      )
     );
   }
 
@@ -86,7 +107,7 @@ function ViewerContent<Item extends MediaItem>({
     <>
       <BackButton isFloating />
       <TitlePill title={formatDate(item.creationTime)} detail={formatTime(item.creationTime)} />
-      <MenuButton isFloating commands={[...menuCommands, zoomCommand]} />
+      <MenuButton isFloating commands={[...menuCommands, ...viewCommands]} />
     </>
   );
   const bottomBar = (
@@ -110,17 +131,24 @@ function ViewerContent<Item extends MediaItem>({
 
   return (
     <>
-      <Pager
-        item={item}
-        position={position}
-        viewport={viewport}
-        zoomValues={zoomValues}
+      <PullSurface
+        viewportHeight={viewport.height}
         pullDistance={pullDistance}
-        renderItem={renderItem}
+        isPullEnabled={!isZoomed}
         onTap={() => setAreBarsVisible((isVisible) => !isVisible)}
-        onPullDown={() => navigation.goBack()}
+        onDoubleTap={isPhoto ? (point) => zoomRef.current?.toggleZoom(point) : undefined}
         onPullUp={infoCommand.onPress}
-      />
+      >
+        <Pager
+          ref={pagerRef}
+          viewport={viewport}
+          previousCount={position.index}
+          nextCount={position.items.length - 1 - position.index}
+          isSwipeEnabled={!isZoomed}
+          renderPage={renderPage}
+          onMove={position.moveBy}
+        />
+      </PullSurface>
       <ViewerBars
         isVisible={areBarsVisible}
         pullDistance={pullDistance}

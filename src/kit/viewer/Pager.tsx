@@ -1,137 +1,160 @@
-import { useState } from "react";
-import type { ReactNode } from "react";
+import { useCallback, useImperativeHandle, useRef, useState } from "react";
+import type { ReactNode, Ref } from "react";
 import { StyleSheet, View } from "react-native";
-import { GestureDetector } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated";
-import type { SharedValue } from "react-native-reanimated";
+import { clamp, useAnimatedReaction, useSharedValue, withTiming } from "react-native-reanimated";
+import type { WithTimingConfig } from "react-native-reanimated";
+import { Carousel } from "react-native-reanimated-carousel";
+import type {
+  CarouselItemAnimation,
+  CarouselPanGesture,
+  CarouselRef,
+} from "react-native-reanimated-carousel";
+import { scheduleOnRN } from "react-native-worklets";
 
-import type { MediaItem } from "../../lib/grid/media-item";
-import { fitSize } from "../../lib/viewer/geometry";
 import type { Size } from "../../lib/viewer/geometry";
 import { space } from "../theme/metrics";
-import { usePagerGesture } from "./use-pager-gesture";
-import type { ViewerPosition } from "./use-viewer-position";
-import { getZoom } from "./use-zoom";
-import type { ZoomValues } from "./use-zoom";
+import { DRAG_ACTIVATION_OFFSETS, SETTLE_TIMING } from "./motion";
 
 const PAGE_GAP = space.lg;
+/** The two spare slots stay empty, so a swipe that outruns React never shows a stale page. */
+const SLOTS = [0, 1, 2, 3, 4];
 const MOUNTED_OFFSETS = [-1, 0, 1];
-/** The share of its size that the content loses when it is pulled down the whole viewport. */
-const PULL_SHRINK = 0.5;
+/** Points per second. */
+const MIN_FLICK_VELOCITY = 300;
 
-interface PageMotion {
+/** Each method animates, and does nothing at that end of the list. */
+export interface PagerHandle {
+  showPreviousPage: () => void;
+  showNextPage: () => void;
+}
+
+interface PagerProps {
+  ref: Ref<PagerHandle>;
   viewport: Size;
-  zoomValues: ZoomValues;
-  pullDistance: SharedValue<number>;
+  /** The numbers of pages before and after the current one. */
+  previousCount: number;
+  nextCount: number;
+  /** `offset` is -1, 0 or 1, relative to the current page. The result is centered in the viewport. */
+  renderPage: (offset: number) => ReactNode;
+  /** Called halfway to another page, with that page's offset. */
+  onMove: (offset: number) => void;
+  isSwipeEnabled?: boolean;
+  /** Defaults to sliding. */
+  itemAnimation?: CarouselItemAnimation;
+  timing?: WithTimingConfig;
 }
 
-interface PageProps extends PageMotion {
-  itemId: string;
-  page: number;
-  isCurrent: boolean;
-  scrollPosition: SharedValue<number>;
-  children: ReactNode;
+function getNearestPage(scrollOffset: number, pageWidth: number): number {
+  "worklet";
+  return Math.round(-scrollOffset / pageWidth);
 }
 
-function Page({
-  itemId,
-  page,
-  isCurrent,
+function FixedWidthPager({
+  ref,
   viewport,
-  zoomValues,
-  scrollPosition,
-  pullDistance,
-  children,
-}: PageProps): ReactNode {
-  const pageStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: (page - scrollPosition.get()) * (viewport.width + PAGE_GAP) }],
-  }));
-  const contentStyle = useAnimatedStyle(() => {
-    const { scale, x, y } = getZoom(zoomValues, itemId);
-    const pullScale = 1 - (PULL_SHRINK * Math.max(0, pullDistance.get())) / viewport.height;
-    return {
-      transform: [
-        { translateX: x },
-        { translateY: y + pullDistance.get() },
-        { scale: scale * pullScale },
-      ],
-    };
-  });
-  return (
-    <Animated.View aria-hidden={!isCurrent} style={[styles.clip, pageStyle]}>
-      <Animated.View style={[styles.content, contentStyle]}>{children}</Animated.View>
-    </Animated.View>
-  );
-}
+  previousCount,
+  nextCount,
+  renderPage,
+  onMove,
+  isSwipeEnabled = true,
+  itemAnimation,
+  timing = SETTLE_TIMING,
+}: PagerProps): ReactNode {
+  const carouselRef = useRef<CarouselRef>(null);
+  const [currentPage, setCurrentPage] = useState(0);
+  const scrollOffset = useSharedValue(0);
+  const draggedPage = useSharedValue(0);
+  const pageWidth = viewport.width + PAGE_GAP;
+  const firstPage = currentPage - previousCount;
+  const lastPage = currentPage + nextCount;
 
-interface PagerProps<Item> extends PageMotion {
-  item: Item;
-  position: ViewerPosition<Item>;
-  renderItem: (item: Item) => ReactNode;
-  onTap: () => void;
-  onPullDown: () => void;
-  onPullUp: () => void;
+  useImperativeHandle(ref, () => ({
+    showPreviousPage() {
+      if (getNearestPage(scrollOffset.get(), pageWidth) > firstPage) carouselRef.current?.prev();
+    },
+    showNextPage() {
+      if (getNearestPage(scrollOffset.get(), pageWidth) < lastPage) carouselRef.current?.next();
+    },
+  }));
+
+  const changePage = useCallback(
+    (page: number, previousPage: number) => {
+      setCurrentPage(page);
+      onMove(page - previousPage);
+    },
+    [onMove],
+  );
+  useAnimatedReaction(
+    () => getNearestPage(scrollOffset.get(), pageWidth),
+    (page, previousPage) => {
+      if (previousPage !== null && page !== previousPage) {
+        scheduleOnRN(changePage, page, previousPage);
+      }
+    },
+  );
+
+  /**
+   * These run after the carousel's own handlers. A looping carousel has no ends, and it undoes any
+   * drag that is released at rest, however far it went.
+   */
+  function configurePanGesture(gesture: CarouselPanGesture): void {
+    gesture
+      .activeOffsetX(DRAG_ACTIVATION_OFFSETS)
+      .maxPointers(1)
+      .onUpdate(() => {
+        "worklet";
+        draggedPage.set(clamp(-scrollOffset.get() / pageWidth, firstPage, lastPage));
+        scrollOffset.set(-draggedPage.get() * pageWidth);
+      })
+      .onStart(() => {
+        "worklet";
+        draggedPage.set(-scrollOffset.get() / pageWidth);
+      })
+      .onEnd(({ velocityX }) => {
+        "worklet";
+        const page = draggedPage.get();
+        if (page === firstPage || page === lastPage || Math.abs(velocityX) < MIN_FLICK_VELOCITY) {
+          scrollOffset.set(withTiming(-Math.round(page) * pageWidth, timing));
+        }
+      });
+  }
+
+  return (
+    <Carousel
+      ref={carouselRef}
+      loop
+      data={SLOTS}
+      itemSize={pageWidth}
+      scrollOffsetValue={scrollOffset}
+      scrollEnabled={isSwipeEnabled}
+      animation={{ type: "timing", ...timing }}
+      itemAnimation={itemAnimation}
+      onConfigurePanGesture={configurePanGesture}
+      style={viewport}
+      renderItem={({ item: slot }) => {
+        const pageOffset = MOUNTED_OFFSETS.find(
+          (offset) => (currentPage + offset - slot) % SLOTS.length === 0,
+        );
+        return (
+          <View style={[styles.page, viewport]}>
+            {pageOffset !== undefined && renderPage(pageOffset)}
+          </View>
+        );
+      }}
+    />
+  );
 }
 
 /**
- * Mounts the current item and its two neighbors. Pages are numbered by swipes from the opening
- * page and not by list index, so nothing has to scroll when the list changes.
+ * The pager of every viewer and of the slideshow. The carousel maps all of its data on each render,
+ * so it loops over a fixed ring of slots, and the cost is the same for a list of any length. Pages
+ * are relative to the current one, so nothing scrolls when the list changes.
  */
-export function Pager<Item extends MediaItem>({
-  item,
-  position: { items, index, setIndex },
-  renderItem,
-  onTap,
-  onPullDown,
-  onPullUp,
-  ...motion
-}: PagerProps<Item>): ReactNode {
-  const [currentPage, setCurrentPage] = useState(0);
-  const scrollPosition = useSharedValue(0);
-  const firstPage = currentPage - index;
-
-  const gesture = usePagerGesture({
-    itemId: item.id,
-    frame: { viewport: motion.viewport, content: fitSize(item, motion.viewport) },
-    zoomValues: motion.zoomValues,
-    pullDistance: motion.pullDistance,
-    scrollPosition,
-    firstPage,
-    lastPage: firstPage + items.length - 1,
-    onPageChange: (page) => {
-      setCurrentPage(page);
-      setIndex(page - firstPage);
-    },
-    onTap,
-    onPullDown,
-    onPullUp,
-  });
-
-  return (
-    <GestureDetector gesture={gesture}>
-      <View testID="pager" collapsable={false} style={styles.clip}>
-        {MOUNTED_OFFSETS.map((offset) => {
-          const pageItem = items[index + offset];
-          if (!pageItem) return null;
-          return (
-            <Page
-              key={pageItem.id}
-              itemId={pageItem.id}
-              page={currentPage + offset}
-              isCurrent={offset === 0}
-              scrollPosition={scrollPosition}
-              {...motion}
-            >
-              {renderItem(pageItem)}
-            </Page>
-          );
-        })}
-      </View>
-    </GestureDetector>
-  );
+export function Pager(props: PagerProps): ReactNode {
+  // The scroll offset is in points, so it is valid for one width only.
+  return <FixedWidthPager key={props.viewport.width} {...props} />;
 }
 
 const styles = StyleSheet.create({
-  clip: { ...StyleSheet.absoluteFill, overflow: "hidden" },
-  content: { flex: 1, alignItems: "center", justifyContent: "center" },
+  page: { alignItems: "center", justifyContent: "center", overflow: "hidden" },
 });

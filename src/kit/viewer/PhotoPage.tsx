@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import type { ReactNode } from "react";
 import { PixelRatio, View } from "react-native";
 
@@ -9,15 +9,18 @@ import { useResolvedUri } from "../grid/thumbnail-source";
 import { ImageLayer, ThumbnailLayer } from "./ImageLayer";
 import { PageNotice, UNREADABLE_FILE_MESSAGE } from "./PageNotice";
 import type { ViewerSource } from "./viewer-source";
+import { Zoomable } from "./Zoomable";
+import type { ZoomControl } from "./Zoomable";
 
-interface PhotoPageProps<Item> {
+export interface PhotoPageProps<Item> {
   item: Item;
   source: ViewerSource<Item>;
   viewport: Size;
-  /** Adds a sharper copy of the photo. */
-  isZoomed?: boolean;
+  isZoomable?: boolean;
+  /** Given to the current page only. While zoomed, the page adds a sharper copy of the photo. */
+  zoomControl?: ZoomControl;
   /** Called once the photo has loaded or failed. */
-  onSettled?: () => void;
+  onSettled?: (itemId: string) => void;
 }
 
 /** Shows the thumbnail until the photo has loaded. The parent has the `viewport` size and centers it. */
@@ -25,17 +28,17 @@ export function PhotoPage<Item extends MediaItem>({
   item,
   source,
   viewport,
-  isZoomed,
+  isZoomable,
+  zoomControl,
   onSettled,
 }: PhotoPageProps<Item>): ReactNode {
   const uri = useResolvedUri(useMemo(() => source.getPhotoUri(item), [source, item]));
   const [imageStatus, setImageStatus] = useState<"loading" | "loaded" | "failed">("loading");
   const status = uri === null ? "failed" : imageStatus;
 
-  const reportSettled = useEffectEvent(() => onSettled?.());
   useEffect(() => {
-    if (status !== "loading") reportSettled();
-  }, [status]);
+    if (status !== "loading") onSettled?.(item.id);
+  }, [status, onSettled, item.id]);
 
   if (status === "failed") {
     return <PageNotice title="Can't show this photo" message={UNREADABLE_FILE_MESSAGE} />;
@@ -43,7 +46,7 @@ export function PhotoPage<Item extends MediaItem>({
 
   const size = fitSize(item, viewport);
   const detailResolution = getDetailResolution(item, size, PixelRatio.get());
-  return (
+  const photo = (
     <View accessible role="img" aria-label={item.filename} style={size}>
       {status === "loading" && <ThumbnailLayer item={item} source={source} size={size} />}
       {uri && (
@@ -54,9 +57,15 @@ export function PhotoPage<Item extends MediaItem>({
           onError={() => setImageStatus("failed")}
         />
       )}
-      {uri && isZoomed && detailResolution > 1 && (
+      {uri && zoomControl?.isZoomed && detailResolution > 1 && (
         <ImageLayer uri={uri} size={size} resolution={detailResolution} />
       )}
     </View>
+  );
+  if (!isZoomable) return photo;
+  return (
+    <Zoomable viewport={viewport} size={size} {...zoomControl}>
+      {photo}
+    </Zoomable>
   );
 }

@@ -17,7 +17,7 @@ import type { ViewerSource } from "./viewer-source";
 
 const FAILURE_TITLE = "Can't play this video";
 
-interface VideoPageProps<Item> {
+export interface VideoPageProps<Item> {
   item: Item;
   source: ViewerSource<Item>;
   viewport: Size;

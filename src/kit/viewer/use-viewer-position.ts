@@ -1,14 +1,15 @@
 import { useCallback, useState } from "react";
 
 import type { MediaItem } from "../../lib/grid/media-item";
-import { createCursor, updateCursor } from "../../lib/viewer/list-cursor";
+import { createCursor, moveCursor, updateCursor } from "../../lib/viewer/list-cursor";
 
 export interface ViewerPosition<Item> {
   items: readonly Item[];
   index: number;
   /** Undefined when `items` is empty. */
   item: Item | undefined;
-  setIndex: (index: number) => void;
+  /** Ignores an `offset` that leaves the list. */
+  moveBy: (offset: number) => void;
 }
 
 /** Tracks the viewer's item by id. `items` must keep its identity while its content is unchanged. */
@@ -20,9 +21,9 @@ export function useViewerPosition<Item extends MediaItem>(
   const cursor = storedCursor.items === items ? storedCursor : updateCursor(storedCursor, items);
   if (cursor !== storedCursor) setCursor(cursor);
 
-  const setIndex = useCallback((index: number) => {
-    setCursor((current) => (current.items[index] ? { items: current.items, index } : current));
+  const moveBy = useCallback((offset: number) => {
+    setCursor((current) => moveCursor(current, offset));
   }, []);
 
-  return { items, index: cursor.index, item: items[cursor.index], setIndex };
+  return { items, index: cursor.index, item: items[cursor.index], moveBy };
 }

@@ -1,4 +1,4 @@
-interface Identified {
+export interface Identified {
   id: string;
 }
 
@@ -28,6 +28,11 @@ export function createCursor<Item extends Identified>(
   itemId: string,
 ): ListCursor<Item> {
   return { items, index: findFirstIndex(items, [itemId]) ?? 0 };
+}
+
+export function moveCursor<Item>(cursor: ListCursor<Item>, offset: number): ListCursor<Item> {
+  const index = cursor.index + offset;
+  return cursor.items[index] ? { items: cursor.items, index } : cursor;
 }
 
 /**
