@@ -8,6 +8,7 @@ import { FavoritesSegment } from "./src/features/library/FavoritesSegment";
 import { LibraryScreen } from "./src/features/library/LibraryScreen";
 import type { LibrarySegment } from "./src/features/library/LibraryScreen";
 import { PhotosSegment } from "./src/features/library/PhotosSegment";
+import { MemoriesSegment } from "./src/features/memories/MemoriesSegment";
 import { useServices } from "./src/kit/hooks/use-services";
 import type { RouteParams } from "./src/kit/routes";
 
@@ -17,6 +18,7 @@ const LIBRARY_SEGMENTS: readonly LibrarySegment[] = [
   { label: "Photos", renderContent: (selection) => <PhotosSegment selection={selection} /> },
   { label: "Albums", renderContent: () => <AlbumsSegment /> },
   { label: "Favorites", renderContent: (selection) => <FavoritesSegment selection={selection} /> },
+  { label: "Memories", renderContent: () => <MemoriesSegment /> },
 ];
 
 /** `getComponent` with `require` defers evaluating a screen's modules until it is first opened. */
@@ -77,6 +79,19 @@ export function Routes(): ReactNode {
         name="Viewer"
         options={viewerOptions}
         getComponent={() => require("./src/features/viewer/ViewerScreen").ViewerScreen}
+      />
+      <Stack.Screen
+        name="Memory"
+        getComponent={() => require("./src/features/memories/MemoryScreen").MemoryScreen}
+      />
+      <Stack.Screen
+        name="SlideshowSetup"
+        getComponent={() => require("./src/features/slideshow/SlideshowSetupScreen").SlideshowSetupScreen}
+      />
+      <Stack.Screen
+        name="Slideshow"
+        options={viewerOptions}
+        getComponent={() => require("./src/features/slideshow/SlideshowScreen").SlideshowScreen}
       />
       <Stack.Screen
 <<<<<<< Updated upstream

@@ -18,6 +18,8 @@ function createDateFormatter(options: Intl.DateTimeFormatOptions): (time: number
 export const formatYear = createDateFormatter({ year: "numeric" });
 /** "March 2021" */
 export const formatMonth = createDateFormatter({ month: "long", year: "numeric" });
+/** "March 14" */
+export const formatMonthDay = createDateFormatter({ day: "numeric", month: "long" });
 /** "Mar 14, 2021" */
 export const formatDate = createDateFormatter({ day: "numeric", month: "short", year: "numeric" });
 /** "Sun" */

@@ -4,6 +4,7 @@ import { createPersistedValue } from "../storage/persisted-value";
 import type { Persisted, PersistenceDependencies } from "../storage/persisted-value";
 
 export const GRID_ROW_HEIGHTS = [64, 88, 120, 168] as const;
+export const SLIDESHOW_INTERVAL_SEC = { min: 2, max: 10 } as const;
 
 /** Every field has a default, so a value stored before the field existed still parses. */
 const settingsSchema = z.object({
@@ -11,7 +12,11 @@ const settingsSchema = z.object({
   isBackupReminderEnabled: z.boolean().default(true),
   lastBackupAt: z.number().nullable().default(null),
   gridRowHeight: z.literal(GRID_ROW_HEIGHTS).default(120),
-  slideshowIntervalSec: z.int().min(2).max(10).default(3),
+  slideshowIntervalSec: z
+    .int()
+    .min(SLIDESHOW_INTERVAL_SEC.min)
+    .max(SLIDESHOW_INTERVAL_SEC.max)
+    .default(3),
   shuffle: z.boolean().default(false),
   repeat: z.boolean().default(false),
   transition: z.enum(["fade", "slide", "zoom"]).default("fade"),
