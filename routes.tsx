@@ -86,7 +86,9 @@ export function Routes(): ReactNode {
       />
       <Stack.Screen
         name="SlideshowSetup"
-        getComponent={() => require("./src/features/slideshow/SlideshowSetupScreen").SlideshowSetupScreen}
+        getComponent={() =>
+          require("./src/features/slideshow/SlideshowSetupScreen").SlideshowSetupScreen
+        }
       />
       <Stack.Screen
         name="Slideshow"
@@ -94,7 +96,6 @@ export function Routes(): ReactNode {
         getComponent={() => require("./src/features/slideshow/SlideshowScreen").SlideshowScreen}
       />
       <Stack.Screen
-<<<<<<< Updated upstream
         name="Vault"
         getComponent={() => require("./src/features/vault/VaultScreen").VaultScreen}
       />
@@ -102,12 +103,12 @@ export function Routes(): ReactNode {
         name="VaultViewer"
         options={viewerOptions}
         getComponent={() => require("./src/features/vault/VaultViewerScreen").VaultViewerScreen}
-=======
+      />
+      <Stack.Screen
         name="Editor"
         // From iOS 26 the back gesture can start anywhere, which would capture crop and pen drags.
         options={{ ...viewerOptions, fullScreenGestureEnabled: false }}
         getComponent={() => require("./src/features/editor/EditorScreen").EditorScreen}
->>>>>>> Stashed changes
       />
     </Stack.Navigator>
   );
