@@ -1,4 +1,10 @@
 import type { Device } from "../device/device";
+import { createBackupExport } from "./backup/backup-export";
+import type { BackupExport } from "./backup/backup-export";
+import { createBackupImport } from "./backup/backup-import";
+import type { BackupImport } from "./backup/backup-import";
+import { createBackupReminder } from "./backup/backup-reminder";
+import type { BackupReminder } from "./backup/backup-reminder";
 import { createCoreServices } from "./core-services";
 import type { CoreServices } from "./core-services";
 import { createUnsavedEdits } from "./editor/unsaved-edits";
@@ -31,6 +37,9 @@ export interface Services extends CoreServices {
   unsavedEdits: UnsavedEdits;
 >>>>>>> Stashed changes
   vault: Vault;
+  backupExport: BackupExport;
+  backupImport: BackupImport;
+  backupReminder: BackupReminder;
   /** The first instant of the current local day. */
   today: ReadonlyStore<number>;
   /** Removes every device listener and timer. */
@@ -45,7 +54,8 @@ export async function startServices(device: Device): Promise<Services> {
   void core.temporaryFiles.sweepFiles();
 
   const vault = createVault(core);
-  await vault.startVault();
+  const backupReminder = createBackupReminder(core, vault);
+  await Promise.all([vault.startVault(), backupReminder.load()]);
 
   const today = watchToday(device.system);
   const subscriptions = [
@@ -67,6 +77,9 @@ export async function startServices(device: Device): Promise<Services> {
     unsavedEdits: createUnsavedEdits(),
 >>>>>>> Stashed changes
     vault,
+    backupExport: createBackupExport(core, vault, backupReminder),
+    backupImport: createBackupImport(core, vault, backupReminder),
+    backupReminder,
     today: today.store,
     stopServices: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
   };
