@@ -55,6 +55,14 @@ export function Routes(): ReactNode {
         getComponent={() => require("./src/features/cleaner/CleanerScreen").CleanerScreen}
       />
       <Stack.Screen
+        name="BackupExport"
+        getComponent={() => require("./src/features/backup/BackupExportScreen").BackupExportScreen}
+      />
+      <Stack.Screen
+        name="BackupImport"
+        getComponent={() => require("./src/features/backup/BackupImportScreen").BackupImportScreen}
+      />
+      <Stack.Screen
         name="Settings"
         getComponent={() => require("./src/features/settings/SettingsScreen").SettingsScreen}
       />

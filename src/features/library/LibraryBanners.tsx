@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
 
+import { BackupReminderBanner } from "../../actions/BackupReminderBanner";
 import { Button } from "../../kit/controls/Button";
 import { useServices } from "../../kit/hooks/use-services";
 import { Banner } from "../../kit/layout/Banner";
 import { requestFullAccess, selectMoreAssets } from "../../lib/library/media-access";
 
-/** Explains why the library may be incomplete. */
+/** Explains why the library may be incomplete, and reminds of a backup that is due. */
 export function LibraryBanners(): ReactNode {
   const services = useServices();
   const { library } = services;
@@ -33,6 +34,7 @@ export function LibraryBanners(): ReactNode {
           <Button variant="bare" label="Try again" onPress={() => void library.refreshAssets()} />
         </Banner>
       )}
+      <BackupReminderBanner placement="library" />
     </>
   );
 }

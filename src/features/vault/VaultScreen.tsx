@@ -2,6 +2,7 @@ import { useState } from "react";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
 
+import { BackupReminderBanner } from "../../actions/BackupReminderBanner";
 import { VaultGate } from "../../actions/vault/VaultGate";
 import { Button } from "../../kit/controls/Button";
 import { useServices } from "../../kit/hooks/use-services";
@@ -83,6 +84,7 @@ function UnlockedVault({ session }: { session: VaultSession }): ReactNode {
           />
         </Banner>
       )}
+      <BackupReminderBanner placement="vault" />
       <VaultGrid session={session} selection={selection} />
     </SelectionScreen>
   );
