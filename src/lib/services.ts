@@ -30,12 +30,9 @@ export interface Services extends CoreServices {
   albumPicker: AlbumPicker;
   albumSummaries: AlbumSummaries;
   assetSharing: AssetSharing;
-<<<<<<< Updated upstream
   search: Search;
   trashDeletion: TrashDeletion;
-=======
   unsavedEdits: UnsavedEdits;
->>>>>>> Stashed changes
   vault: Vault;
   backupExport: BackupExport;
   backupImport: BackupImport;
@@ -70,12 +67,9 @@ export async function startServices(device: Device): Promise<Services> {
     albumPicker: createAlbumPicker(),
     albumSummaries: createAlbumSummaries(core),
     assetSharing: createAssetSharing(core),
-<<<<<<< Updated upstream
     search: createSearch(core, today.store),
     trashDeletion: createTrashDeletion(core),
-=======
     unsavedEdits: createUnsavedEdits(),
->>>>>>> Stashed changes
     vault,
     backupExport: createBackupExport(core, vault, backupReminder),
     backupImport: createBackupImport(core, vault, backupReminder),
