@@ -2,8 +2,7 @@ import type { Encoding } from "../../device/encoding";
 import type { ByteReader } from "./byte-reader";
 
 /** Reads a file as Latin-1 text, which Hermes searches far faster than a byte array. */
-export interface TextReader {
-  sizeBytes: number;
+export interface TextReader extends ByteReader {
   /** Resolves to fewer than `byteCount` characters at the end of the file. */
   readText: (offset: number, byteCount: number) => Promise<string>;
 }
@@ -11,6 +10,7 @@ export interface TextReader {
 export function createTextReader(encoding: Encoding, reader: ByteReader): TextReader {
   return {
     sizeBytes: reader.sizeBytes,
+    read: (offset, byteCount) => reader.read(offset, byteCount),
     readText: async (offset, byteCount) =>
       encoding.decodeLatin1(await reader.read(offset, byteCount)),
   };

@@ -1,49 +1,16 @@
+import { BOX_SIZE_BYTES, listBoxes, readBox } from "../../metadata/boxes";
+import type { Box } from "../../metadata/boxes";
 import { readInteger } from "../../metadata/text-reader";
 import type { TextReader } from "../../metadata/text-reader";
 import { createZeroPatch, NO_FINDING, UNPATCHABLE_FINDING } from "./finding";
 import type { Detector, Patch } from "./finding";
 
-const SIZE_BYTES = 4;
-const HEADER_BYTES = 8;
-const LARGE_HEADER_BYTES = 16;
 const MAX_LOCATION_BOX_BYTES = 1024;
 /** The header, version, flags and entry count of a "keys" box. */
 const KEYS_HEADER_BYTES = 16;
 /** The headers of a metadata item and its "data" box, then the value's type and locale. */
 const ITEM_HEADER_BYTES = 24;
 const ISO_6709_PATTERN = /[+-]\d+(?:\.\d+)?[+-]\d+/;
-
-/** A box of an MP4 or QuickTime file. `start` and `end` include its header. */
-interface Box {
-  type: string;
-  start: number;
-  end: number;
-}
-
-/** Resolves to null when no valid box header is at `start`. */
-async function readBox(reader: TextReader, start: number): Promise<Box | null> {
-  if (start < 0) return null;
-  const header = await reader.readText(start, LARGE_HEADER_BYTES);
-  let byteCount = readInteger(header, 0, SIZE_BYTES);
-  if (byteCount === 0) byteCount = reader.sizeBytes - start;
-  else if (byteCount === 1) byteCount = readInteger(header, HEADER_BYTES, 8);
-  const end = Math.min(start + byteCount, reader.sizeBytes);
-  const type = header.slice(SIZE_BYTES, HEADER_BYTES);
-  return byteCount >= HEADER_BYTES ? { type, start, end } : null;
-}
-
-/** Lists consecutive boxes from `start` to `end`, or up to the first invalid header. */
-export async function listBoxes(reader: TextReader, start: number, end: number): Promise<Box[]> {
-  const boxes: Box[] = [];
-  let offset = start;
-  while (offset + HEADER_BYTES <= end) {
-    const box = await readBox(reader, offset);
-    if (!box) break;
-    boxes.push(box);
-    offset = box.end;
-  }
-  return boxes;
-}
 
 function readBoxText(reader: TextReader, box: Box): Promise<string> {
   return reader.readText(box.start, Math.min(box.end - box.start, MAX_LOCATION_BOX_BYTES));
@@ -53,7 +20,7 @@ function readBoxText(reader: TextReader, box: Box): Promise<string> {
 export const userDataDetector: Detector = {
   signatures: ["\xA9xyz", "loci\0\0\0\0"],
   async inspectBlock(reader, offset) {
-    const box = await readBox(reader, offset - SIZE_BYTES);
+    const box = await readBox(reader, offset - BOX_SIZE_BYTES);
     if (!box || box.end - box.start > MAX_LOCATION_BOX_BYTES) return NO_FINDING;
     const position = ISO_6709_PATTERN.exec(await readBoxText(reader, box))?.[0] ?? "";
     return {
@@ -67,7 +34,7 @@ export const userDataDetector: Detector = {
 export const metadataKeysDetector: Detector = {
   signatures: ["keys\0\0\0\0"],
   async inspectBlock(reader, offset) {
-    const keysBox = await readBox(reader, offset - SIZE_BYTES);
+    const keysBox = await readBox(reader, offset - BOX_SIZE_BYTES);
     if (!keysBox) return NO_FINDING;
     const keys = await listBoxes(reader, keysBox.start + KEYS_HEADER_BYTES, keysBox.end);
     const locationKeyNumbers = new Set<number>();
@@ -83,11 +50,17 @@ export const metadataKeysDetector: Detector = {
 
     const listBox = await readBox(reader, keysBox.end);
     if (listBox?.type !== "ilst") return UNPATCHABLE_FINDING;
-    for (const item of await listBoxes(reader, listBox.start + HEADER_BYTES, listBox.end)) {
+    for (const item of await listBoxes(reader, listBox.payloadStart, listBox.end)) {
       if (!locationKeyNumbers.has(readInteger(item.type, 0, item.type.length))) continue;
       const valueStart = item.start + ITEM_HEADER_BYTES;
       patches.push(createZeroPatch(valueStart, item.end - valueStart));
     }
     return { hasCoordinates: true, patches };
   },
+};
+
+/** Matroska and WebM tags have uppercase names, such as "LOCATION" and "RECORDING_LOCATION". */
+export const matroskaDetector: Detector = {
+  signatures: ["LOCATION"],
+  inspectBlock: async () => UNPATCHABLE_FINDING,
 };

@@ -2,13 +2,14 @@ import type { Device } from "../../../device/device";
 import type { FileReader } from "../../../device/files";
 import type { MediaType } from "../../../device/media";
 import { streamChunks } from "../../files/file-io";
+import { listBoxes } from "../../metadata/boxes";
 import { createTextReader } from "../../metadata/text-reader";
 import type { TextReader } from "../../metadata/text-reader";
 import { exifDetector } from "./exif";
 import { mergeFindings, UNPATCHABLE_FINDING } from "./finding";
 import type { Detector, Finding, Patch } from "./finding";
 import { iptcDetector } from "./iptc";
-import { listBoxes, metadataKeysDetector, userDataDetector } from "./movie";
+import { matroskaDetector, metadataKeysDetector, userDataDetector } from "./movie";
 import { extendedXmpDetector, xmpDetector } from "./xmp";
 
 const unpatchableDetector: Detector = {
@@ -39,15 +40,15 @@ const DETECTORS = [
   metadataKeysDetector,
   unpatchableDetector,
 ];
-const SIGNATURES = DETECTORS.flatMap(({ signatures, inspectBlock }) =>
-  signatures.map((signature) => ({ signature, inspectBlock })),
+const OVERLAP_BYTES = Math.max(
+  ...DETECTORS.flatMap(({ signatures }) => signatures.map(({ length }) => length)),
 );
-const OVERLAP_BYTES = Math.max(...SIGNATURES.map(({ signature }) => signature.length));
 
 const HEADER_BYTES = 12;
 /** JPEG, GIF, WebP, and the brands of HEIF and AVIF. */
 const PATCHABLE_PHOTO_PATTERN = /^(?:\xFF\xD8|GIF8|RIFF.{4}WEBP|.{4}ftyp(?:he|mif|msf|avi))/s;
 const MOVIE_PATTERN = /^.{4}(?:ftyp|moov|mdat|wide|free)/s;
+const MATROSKA_SIGNATURE = "\x1A\x45\xDF\xA3";
 const PNG_SIGNATURE = "\x89PNG";
 
 export type LocationRemoval =
@@ -78,9 +79,14 @@ async function listMetadataRanges(reader: TextReader): Promise<ByteRange[]> {
   return [...ranges, { start, end: reader.sizeBytes }];
 }
 
-async function inspectChunk(reader: TextReader, text: string, offset: number): Promise<Finding> {
+async function inspectChunk(
+  reader: TextReader,
+  { signatures, inspectBlock }: Detector,
+  text: string,
+  offset: number,
+): Promise<Finding> {
   const findings: Finding[] = [];
-  for (const { signature, inspectBlock } of SIGNATURES) {
+  for (const signature of signatures) {
     let index = text.indexOf(signature);
     while (index >= 0) {
       findings.push(await inspectBlock(reader, offset + index));
@@ -127,19 +133,24 @@ export async function scanLocation(
   const reader = createTextReader(encoding, fileReader);
   const header = await reader.readText(0, HEADER_BYTES);
   const isVideo = mediaType === "video";
-  if (isVideo && !MOVIE_PATTERN.test(header)) {
-    return { presence: "notFound", removal: { method: "unsupported" } };
+  const isMovie = isVideo && MOVIE_PATTERN.test(header);
+  const isMatroska = header.startsWith(MATROSKA_SIGNATURE);
+  if (isVideo && !isMovie && !isMatroska) {
+    return { presence: "possible", removal: { method: "unsupported" } };
   }
 
   const findings: Finding[] = [];
-  const ranges = isVideo ? await listMetadataRanges(reader) : [{ start: 0, end: reader.sizeBytes }];
+  const detectors = isMatroska ? [matroskaDetector] : DETECTORS;
+  const ranges = isMovie ? await listMetadataRanges(reader) : [{ start: 0, end: reader.sizeBytes }];
   for (const range of ranges) {
     let offset = range.start;
     // A signature can span two chunks. One that is found twice yields the same patches twice.
     let overlap = "";
     async function handleChunk(chunk: Uint8Array): Promise<void> {
       const text = overlap + encoding.decodeLatin1(chunk);
-      findings.push(await inspectChunk(reader, text, offset - overlap.length));
+      for (const detector of detectors) {
+        findings.push(await inspectChunk(reader, detector, text, offset - overlap.length));
+      }
       overlap = text.slice(-OVERLAP_BYTES);
       offset += chunk.length;
     }
