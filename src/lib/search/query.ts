@@ -5,9 +5,9 @@ import type { AssetKind, Keyword } from "./keywords";
 import { createTextPatterns, createWholeWordPattern, splitWords } from "./text";
 import type { TextPattern } from "./text";
 
-const YEAR_FIRST_PATTERN = /^((?:1[89]|2\d)\d\d)(?: (\d\d?)(?: (\d\d?))?)?$/;
-const YEAR_LAST_PATTERN = /^(\d\d?) (\d\d?) (\d{4})$/;
-const MONTH_YEAR_PATTERN = /^(\D+) (\d{4})$/;
+const YEAR_FIRST_PATTERN = /^(?:19|20)\d\d(?: \d\d?){0,2}$/;
+const YEAR_LAST_PATTERN = /^\d\d? \d\d? \d{4}$/;
+const MONTH_YEAR_PATTERN = /^\D+ \d{4}$/;
 const DAY_PATTERN = /^\d\d?(?:st|nd|rd|th)?$/;
 const SCREENSHOT_PATTERN = /^screenshots?$/;
 /** Ignored beside other words, as in "videos from March". */
@@ -82,15 +82,20 @@ function parseDayOfMonth(dayToken: Token, monthToken: Token, context: QueryConte
   return listMonthRanges(matches, context.years, Number(dayToken[0]));
 }
 
-/** Reads two tokens that mean one thing: "last year", "march 14" or "14th march". */
-function parsePhrase(first: Token, second: Token, context: QueryContext): SearchTerm | null {
+/** Returns the terms of two tokens that mean one thing: "last year", "march 14", "14th march". */
+function parsePhrase(first: Token, second: Token, context: QueryContext): SearchTerm[] | null {
   const words = [...first, ...second];
-  if (matchKeywords(context.keywords, words).length > 0) return parseTerm(words, context);
+  if (matchKeywords(context.keywords, words).length > 0) return [parseTerm(words, context)];
   const ranges = [
     ...parseDayOfMonth(first, second, context),
     ...parseDayOfMonth(second, first, context),
   ];
-  return ranges.length > 0 ? { patterns: createTextPatterns(words), ranges, kinds: [] } : null;
+  if (ranges.length === 0) return null;
+  return [first, second].map((token) => ({
+    patterns: createTextPatterns(token),
+    ranges,
+    kinds: [],
+  }));
 }
 
 function splitTokens(text: string): Token[] {
@@ -107,9 +112,9 @@ export function parseQuery(text: string, context: QueryContext): SearchTerm[] {
   const tokens = splitTokens(text);
   const terms: SearchTerm[] = [];
   for (let token = tokens.shift(); token; token = tokens.shift()) {
-    const phrase = tokens[0] && parsePhrase(token, tokens[0], context);
-    if (phrase) tokens.shift();
-    terms.push(phrase ?? parseTerm(token, context));
+    const phraseTerms = tokens[0] && parsePhrase(token, tokens[0], context);
+    if (phraseTerms) tokens.shift();
+    terms.push(...(phraseTerms ?? [parseTerm(token, context)]));
   }
   return terms;
 }
