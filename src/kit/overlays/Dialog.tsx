@@ -1,3 +1,4 @@
+import { Children } from "react";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
@@ -26,7 +27,9 @@ export function Dialog({ title, onDismiss, buttons, children }: DialogProps): Re
           {title}
         </Text>
         {children}
-        <View style={styles.buttons}>{buttons}</View>
+        <View style={Children.count(buttons) > 2 ? styles.buttonColumn : styles.buttonRow}>
+          {buttons}
+        </View>
       </ScrollView>
     </Overlay>
   );
@@ -36,7 +39,8 @@ const styles = StyleSheet.create({
   container: { padding: space.page },
   surface: { maxWidth: size.maxCardWidth, borderRadius: radius.container },
   content: { gap: space.md, padding: space.xl },
-  buttons: {
+  buttonColumn: { flexDirection: "column-reverse", gap: space.sm, marginTop: space.sm },
+  buttonRow: {
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "flex-end",
