@@ -34,8 +34,7 @@ test("acceptance 4: an album counts its items, and deleting it keeps them", asyn
   await page.getByRole("tab", { name: "Albums" }).tap();
   await tapButtons(page, "New album");
   await submitName(page, " Trip ");
-  await tapButtons(page, "Trip (0)");
-  await getButton(page, "Add photos").first().tap();
+  await tapButtons(page, "Trip (0)", "Add photos");
   await phone.getTile("a.jpg").tap();
   await phone.getTile("b.jpg").tap();
   await phone.expectAccessible();

@@ -44,7 +44,7 @@ export function AlbumAddScreen({ navigation, route }: ScreenProps<"AlbumAdd">): 
     navigation.goBack();
   }
 
-  const header = <Header title={`Add to ${album?.name ?? "album"}`} />;
+  const header = <Header title="Add to album" />;
   if (candidates.length === 0) {
     return (
       <Screen header={header}>

@@ -23,7 +23,9 @@ export function AlbumCard({ album }: { album: AlbumSummary }): ReactNode {
         <Text variant="button" numberOfLines={1} style={styles.name}>
           {album.name}
         </Text>
-        <Text color="textSecondary">{countSuffix}</Text>
+        <Text color="textSecondary" style={styles.count}>
+          {countSuffix}
+        </Text>
       </View>
     </Touchable>
   );
@@ -32,4 +34,5 @@ export function AlbumCard({ album }: { album: AlbumSummary }): ReactNode {
 const styles = StyleSheet.create({
   caption: { flexDirection: "row", alignItems: "baseline", paddingTop: space.sm },
   name: { flexShrink: 1 },
+  count: { flexShrink: 0 },
 });

@@ -55,7 +55,7 @@ export function AlbumScreen({ navigation, route }: ScreenProps<"Album">): ReactN
       title="This album is empty"
       message={
         userAlbum
-          ? "Choose photos and videos from your library to fill it."
+          ? "Add photos and videos from your library."
           : "Photos that other apps save to this album appear here."
       }
     >

@@ -11,10 +11,8 @@ import { CardList } from "../../kit/grid/CardList";
 import { GridPlaceholder } from "../../kit/grid/GridPlaceholder";
 import { useServices } from "../../kit/hooks/use-services";
 import { EmptyState } from "../../kit/layout/EmptyState";
-import { useAppNavigation } from "../../kit/routes";
 import { space } from "../../kit/theme/metrics";
 import type { AlbumSummary } from "../../lib/organize/album-summaries";
-import type { NamedAlbum } from "../../lib/organize/albums";
 import { AlbumCard } from "./AlbumCard";
 
 /** Two columns on the narrowest phone. */
@@ -79,23 +77,11 @@ function AlbumList({ onCreateAlbum }: AlbumListProps): ReactNode {
 }
 
 export function AlbumsSegment(): ReactNode {
-  const navigation = useAppNavigation();
-  const { status } = useServices();
   const [isCreating, setIsCreating] = useState(false);
-
-  function reportCreation({ id, name }: NamedAlbum): void {
-    status.showMessage(`${name} created`, {
-      label: "Add photos",
-      onPress: () => navigation.navigate("AlbumAdd", { albumId: id }),
-    });
-  }
-
   return (
     <>
       <AlbumList onCreateAlbum={() => setIsCreating(true)} />
-      {isCreating && (
-        <AlbumNameDialog onCreated={reportCreation} onClose={() => setIsCreating(false)} />
-      )}
+      {isCreating && <AlbumNameDialog onClose={() => setIsCreating(false)} />}
     </>
   );
 }

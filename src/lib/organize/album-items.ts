@@ -8,7 +8,7 @@ import type { Persisted, PersistenceDependencies } from "../storage/persisted-va
 /** The time at which each asset was added to an album, by asset id. */
 type AlbumMembers = ReadonlyMap<string, number>;
 
-export type MembersByAlbumId = ReadonlyMap<string, AlbumMembers>;
+type MembersByAlbumId = ReadonlyMap<string, AlbumMembers>;
 
 const NO_MEMBERS: AlbumMembers = new Map();
 

@@ -5,7 +5,7 @@ import { formatCount, formatNumber } from "../format/quantities";
 
 const CONSEQUENCES = {
   android: "This removes the files from your phone and can't be undone.",
-  ios: "This also removes them from iCloud Photos. Space is freed once Recently Deleted in Photos is emptied.",
+  ios: "iCloud Photos deletes on all your devices. To free the space now, empty Recently Deleted in Photos.",
 };
 
 /** Resolves to `assets`, less the last copies unless the user includes them. Cancel gives none. */

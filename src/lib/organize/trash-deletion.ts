@@ -46,7 +46,7 @@ function describeOutcome(deletedCount: number, remainingCount: number): string {
 }
 
 async function confirmAndDelete(core: CoreServices, assets: readonly MediaRef[]): Promise<boolean> {
-  const { device, library, status, trash } = core;
+  const { library, status, trash } = core;
   const assetIds = getIds(await confirmDeletion(core, assets));
   if (assetIds.length === 0) return false;
 
@@ -56,8 +56,6 @@ async function confirmAndDelete(core: CoreServices, assets: readonly MediaRef[])
   const trashTimes = trash.store.getState();
   const remainingAssets = assets.filter(({ id }) => trashTimes.has(id) && library.getAsset(id));
   status.showMessage(describeOutcome(deletedCount, remainingAssets.length));
-  // A cached thumbnail would outlive its deleted file.
-  if (deletedCount > 0) await device.thumbnails.clearCaches().catch(() => undefined);
   return remainingAssets.length === 0;
 }
 
