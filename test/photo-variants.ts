@@ -1,10 +1,12 @@
 import sharp from "sharp";
 
+import { generateImage } from "../dev/fakes/pictures/generate-image";
 import { Random } from "../dev/samples/drawing/random";
+import { createSeededBytes } from "./seeded-bytes";
 
 /** Decodes upright, at 1,024 pixels or fewer. */
-async function decodePhoto(filePath: string) {
-  const { data, info } = await sharp(filePath)
+async function decodePhoto(photoBytes: Buffer) {
+  const { data, info } = await sharp(photoBytes)
     .autoOrient()
     .resize(1024, 1024, { fit: "inside", withoutEnlargement: true })
     .removeAlpha()
@@ -15,8 +17,8 @@ async function decodePhoto(filePath: string) {
 }
 
 /** Resolves to JPEG copies of a photo as a messenger or a burst would produce them. */
-export async function createPhotoVariants(filePath: string) {
-  const { width, height, openPhoto } = await decodePhoto(filePath);
+export async function createPhotoVariants(photoBytes: Buffer) {
+  const { width, height, openPhoto } = await decodePhoto(photoBytes);
   const left = Math.round(0.02 * width);
   const top = Math.round(0.02 * height);
   const rotated = await openPhoto()
@@ -79,6 +81,20 @@ export function drawBlankFrame(seed: number, level: number, vignette: number) {
     return level - 2 * vignette * squaredRadius + random.nextFloat(-3, 3);
   });
   return sharp(pixels, { raw: { width, height, channels: 1 } })
+    .jpeg()
+    .toBuffer();
+}
+
+/** Draws a JPEG that has coarse shapes and finer detail, as a photograph does. */
+export async function drawTexture(seed: string) {
+  const size = { width: 640, height: 480 };
+  const raw = { width: 40, height: 30, channels: 1 } as const;
+  const detail = await sharp(createSeededBytes(seed, raw.width * raw.height), { raw })
+    .resize(size)
+    .png()
+    .toBuffer();
+  return sharp(await generateImage({ seed, ...size }))
+    .composite([{ input: detail, blend: "soft-light" }])
     .jpeg()
     .toBuffer();
 }
