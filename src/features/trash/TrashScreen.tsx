@@ -41,7 +41,8 @@ function TrashGrid({ assets, selection }: TrashGridProps): ReactNode {
   const isSelecting = useStore(selection.store, (state) => state.isActive);
   const today = useToday();
   const totalBytes = useTotalSize(assets);
-  const sizeText = totalBytes ? ` · ${formatBytes(totalBytes)} waiting to be freed` : "";
+  const sizeText =
+    totalBytes === null ? "measuring space" : `${formatBytes(totalBytes)} waiting to be freed`;
 
   const getCaption = useCallback(
     (asset: MediaRef) => formatTrashAge(trashTimes.get(asset.id) ?? today, today),
@@ -54,7 +55,7 @@ function TrashGrid({ assets, selection }: TrashGridProps): ReactNode {
 
   return (
     <>
-      <SummaryBar text={formatCount(assets.length) + sizeText}>
+      <SummaryBar text={`${formatCount(assets.length)} · ${sizeText}`}>
         {!isSelecting && (
           <Button variant="bare" label="Select" onPress={() => selection.selectItems([])} />
         )}
