@@ -9,8 +9,15 @@ function isDisabledScrollView(target: EventTarget): boolean {
   return touchAction === "none" && overflowY === "hidden";
 }
 
+function isScrollView(target: EventTarget): boolean {
+  return target instanceof HTMLElement && /auto|scroll/.test(getComputedStyle(target).overflow);
+}
+
+/** Chromium also flings where nothing scrolls, and the next tap then only stops that fling. */
 function preventDisabledScroll(event: TouchEvent): void {
-  if (event.cancelable && event.composedPath().some(isDisabledScrollView)) event.preventDefault();
+  const path = event.composedPath();
+  const canScroll = path.some(isScrollView) && !path.some(isDisabledScrollView);
+  if (event.cancelable && !canScroll) event.preventDefault();
 }
 
 /** Suppresses the browser's responses to touch that a phone does not have. */
