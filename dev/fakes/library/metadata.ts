@@ -6,7 +6,7 @@ import sharp from "sharp";
 
 import type { MediaType } from "../../../src/device/media";
 import { openBmp } from "../pictures/bmp";
-import { readMovieCreationTime } from "./movie-header";
+import { readMovieHeader } from "./movie-header";
 
 export interface MediaMetadata {
   mediaType: MediaType;
@@ -66,12 +66,13 @@ async function readVideoMetadata(filePath: string): Promise<MediaMetadata> {
     const track = await input.getPrimaryVideoTrack();
     if (!track) throw new Error(`No video track in ${filePath}`);
     const { date } = await input.getMetadataTags();
+    const header = readMovieHeader(filePath);
     return {
       mediaType: "video",
       width: await track.getDisplayWidth(),
       height: await track.getDisplayHeight(),
-      duration: await track.computeDuration(),
-      captureTime: date?.getTime() ?? readMovieCreationTime(filePath),
+      duration: header?.duration || (await track.computeDuration()),
+      captureTime: date?.getTime() ?? header?.creationTime ?? null,
     };
   } finally {
     input.dispose();

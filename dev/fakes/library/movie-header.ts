@@ -28,17 +28,29 @@ function findBox(descriptor: number, parent: ByteRange, type: string): ByteRange
   return null;
 }
 
-/** Reads the "mvhd" creation time, which Android videos are dated by and mediabunny omits. */
-export function readMovieCreationTime(filePath: string): number | null {
+interface MovieHeader {
+  creationTime: number | null;
+  /** Seconds, after any trim by an edit list. A fragmented file has 0. */
+  duration: number;
+}
+
+/** Reads the "mvhd" box, which phones date and time videos by and mediabunny omits. */
+export function readMovieHeader(filePath: string): MovieHeader | null {
   const descriptor = fs.openSync(filePath, "r");
   try {
     const movie = findBox(descriptor, { start: 0, end: fs.fstatSync(descriptor).size }, "moov");
     const header = movie && findBox(descriptor, movie, "mvhd");
     if (!header) return null;
-    const fields = readBytes(descriptor, header.start, 12);
-    const seconds = fields[0] === 1 ? Number(fields.readBigUInt64BE(4)) : fields.readUInt32BE(4);
+    const fields = readBytes(descriptor, header.start, 32);
+    const isLarge = fields[0] === 1;
+    const seconds = isLarge ? Number(fields.readBigUInt64BE(4)) : fields.readUInt32BE(4);
+    const ticksPerSecond = fields.readUInt32BE(isLarge ? 20 : 12);
+    const tickCount = isLarge ? Number(fields.readBigUInt64BE(24)) : fields.readUInt32BE(16);
     const creationTime = QUICKTIME_EPOCH_MS + seconds * 1000;
-    return creationTime > 0 ? creationTime : null;
+    return {
+      creationTime: creationTime > 0 ? creationTime : null,
+      duration: tickCount / ticksPerSecond,
+    };
   } finally {
     fs.closeSync(descriptor);
   }
