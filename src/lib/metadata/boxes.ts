@@ -4,6 +4,10 @@ import { readInteger } from "./text-reader";
 export const BOX_SIZE_BYTES = 4;
 const HEADER_BYTES = 8;
 const LARGE_HEADER_BYTES = 16;
+/** The header, version, flags and entry count of a "keys" box. */
+export const KEYS_HEADER_BYTES = 16;
+/** The headers of a metadata item and its "data" box, then the value's type and locale. */
+export const ITEM_HEADER_BYTES = 24;
 
 /** A box of an MP4 or QuickTime file, with its offsets in the file. */
 export interface Box {

@@ -3,7 +3,7 @@ import type { ByteReader } from "./byte-reader";
 import { toCoordinates } from "./coordinates";
 import type { Coordinates } from "./coordinates";
 import { readExifTags } from "./exif-tags";
-import { readVideoCoordinates } from "./video-coordinates";
+import { readMovieTags } from "./movie-tags";
 
 /** What a file records about how and where it was taken. */
 export interface CaptureMetadata {
@@ -47,14 +47,18 @@ async function readPhotoMetadata(reader: ByteReader): Promise<CaptureMetadata> {
   };
 }
 
+async function readVideoMetadata(reader: ByteReader): Promise<CaptureMetadata> {
+  const { make, model, coordinates } = await readMovieTags(reader);
+  return { camera: getCameraName(make, model), coordinates };
+}
+
 /** Never rejects: an unreadable file has no metadata. */
 export async function readCaptureMetadata(
   reader: ByteReader,
   mediaType: MediaType,
 ): Promise<CaptureMetadata> {
   try {
-    if (mediaType === "video") return { coordinates: await readVideoCoordinates(reader) };
-    return await readPhotoMetadata(reader);
+    return await (mediaType === "video" ? readVideoMetadata(reader) : readPhotoMetadata(reader));
   } catch {
     return {};
   }

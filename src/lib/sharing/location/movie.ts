@@ -1,4 +1,10 @@
-import { BOX_SIZE_BYTES, listBoxes, readBox } from "../../metadata/boxes";
+import {
+  BOX_SIZE_BYTES,
+  ITEM_HEADER_BYTES,
+  KEYS_HEADER_BYTES,
+  listBoxes,
+  readBox,
+} from "../../metadata/boxes";
 import type { Box } from "../../metadata/boxes";
 import { readInteger } from "../../metadata/text-reader";
 import type { TextReader } from "../../metadata/text-reader";
@@ -6,10 +12,6 @@ import { createZeroPatch, NO_FINDING, UNPATCHABLE_FINDING } from "./finding";
 import type { Detector, Patch } from "./finding";
 
 const MAX_LOCATION_BOX_BYTES = 1024;
-/** The header, version, flags and entry count of a "keys" box. */
-const KEYS_HEADER_BYTES = 16;
-/** The headers of a metadata item and its "data" box, then the value's type and locale. */
-const ITEM_HEADER_BYTES = 24;
 const ISO_6709_PATTERN = /[+-]\d+(?:\.\d+)?[+-]\d+/;
 
 function readBoxText(reader: TextReader, box: Box): Promise<string> {
