@@ -1,14 +1,11 @@
 import type { Page } from "@playwright/test";
 
 import type { Phone } from "./support/phone";
+import { getButton } from "./support/steps";
 import { expect, test } from "./support/test";
 import { addOrderedAssets, getCurrentItem } from "./support/viewer";
 
 const PHOTOS = ["a.jpg", "b.jpg", "c.jpg", "d.jpg"];
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true });
-}
 
 async function openSetup(page: Page) {
   await page.getByRole("tab", { name: "Albums" }).tap();

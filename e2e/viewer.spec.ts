@@ -1,15 +1,12 @@
 import type { Page } from "@playwright/test";
 
 import type { Phone } from "./support/phone";
+import { getButton } from "./support/steps";
 import { expect, test } from "./support/test";
 import { addOrderedAssets, getCurrentItem } from "./support/viewer";
 
 const VIEWPORT_WIDTH = 390;
 const PHOTOS = ["a.jpg", "b.jpg", "c.jpg"];
-
-function getButton(page: Page, name: string) {
-  return page.getByRole("button", { name, exact: true });
-}
 
 /** Waits until `filename` is the current item and rests at `x` and `scale`. */
 async function expectItemAtRest(page: Page, filename: string, { x = 0, scale = 1 } = {}) {
@@ -63,7 +60,7 @@ test("swipes move through the list and stop at its ends", async ({ page, phone }
   }
 });
 
-test("a drag released at rest settles on the nearer page", async ({ page, phone }) => {
+test("a drag released at rest turns the page only when it is long", async ({ page, phone }) => {
   await openViewer(page, phone, PHOTOS, "a.jpg");
 
   await phone.touch.drag({ x: 350, y: 420 }, { x: 250, y: 420 });

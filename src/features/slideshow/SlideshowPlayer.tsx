@@ -74,7 +74,8 @@ export function SlideshowPlayer({
   useKeepAwake(isPlaying);
   useEffect(() => {
     if (shouldAdvance) pagerRef.current?.showNextPage();
-  }, [shouldAdvance]);
+    // A new width remounts the pager, which drops a transition that has just started.
+  }, [shouldAdvance, viewport.width]);
   useEffect(
     () =>
       device.system.addAppStateListener((state) => {

@@ -1,7 +1,6 @@
-import { useMemo } from "react";
 import type { ReactNode } from "react";
 
-import type { CommandTarget } from "../../actions/command-target";
+import { useAssetTarget } from "../../actions/command-target";
 import { useAddToAlbumCommand } from "../../actions/use-add-to-album-command";
 import { useFavoriteCommand } from "../../actions/use-favorite-command";
 import { useHideCommand } from "../../actions/use-hide-command";
@@ -31,10 +30,7 @@ function AssetViewer({ source, assetId }: RouteParams["Viewer"]): ReactNode {
   const position = useViewerPosition(useAssetList(source), assetId);
   const viewerSource = useAssetViewerSource();
   const asset = position.item;
-  const target = useMemo<CommandTarget>(
-    () => ({ assetIds: new Set(asset ? [asset.id] : []), getAssets: () => (asset ? [asset] : []) }),
-    [asset],
-  );
+  const target = useAssetTarget(asset);
   const commands = [
     useFavoriteCommand(target),
     useEditCommand(asset),

@@ -9,7 +9,6 @@ import type { Size } from "../../lib/viewer/geometry";
 import type { Command } from "../controls/command";
 import { BackButton } from "../layout/Header";
 import { Toolbar } from "../layout/Toolbar";
-import { MenuButton } from "../overlays/MenuButton";
 import type { MenuCommand } from "../overlays/MenuButton";
 import { Filmstrip } from "./Filmstrip";
 import { InfoSheet } from "./InfoSheet";
@@ -23,7 +22,11 @@ import type { ViewerPosition } from "./use-viewer-position";
 import { VideoControls } from "./VideoControls";
 import type { ViewerSource } from "./viewer-source";
 import { TitlePill, ViewerBars } from "./ViewerBars";
+import { ViewerMenu } from "./ViewerMenu";
 import type { ZoomControl, ZoomHandle } from "./Zoomable";
+
+/** On a phone in landscape, the filmstrip would cover too much of the picture. */
+const MIN_FILMSTRIP_VIEWPORT_HEIGHT = 480;
 
 interface MediaViewerProps<Item> {
   position: ViewerPosition<Item>;
@@ -66,17 +69,7 @@ function ViewerContent<Item extends MediaItem>({
     icon: "information-circle-outline",
     onPress: () => setIsInfoOpen(true),
   };
-  const zoomCommand: Command = {
-    label: isZoomed ? "Zoom out" : "Zoom in",
-    icon: isZoomed ? "contract-outline" : "expand-outline",
-    onPress: () => zoomRef.current?.toggleZoom(),
-  };
-  const hideBarsCommand: Command = {
-    label: "Full screen",
-    icon: "scan-outline",
-    onPress: () => setAreBarsVisible(false),
-  };
-  const viewCommands = isPhoto ? [zoomCommand, hideBarsCommand] : [hideBarsCommand];
+  const hasFilmstrip = viewport.height >= MIN_FILMSTRIP_VIEWPORT_HEIGHT;
   const zoomControl: ZoomControl = {
     ref: zoomRef,
     isZoomed,
@@ -107,7 +100,14 @@ function ViewerContent<Item extends MediaItem>({
     <>
       <BackButton isFloating />
       <TitlePill title={formatDate(item.creationTime)} detail={formatTime(item.creationTime)} />
-      <MenuButton isFloating commands={[...menuCommands, ...viewCommands]} />
+      <ViewerMenu
+        commands={menuCommands}
+        position={position}
+        hasPagingCommands={!hasFilmstrip}
+        isZoomed={isZoomed}
+        onToggleZoom={() => zoomRef.current?.toggleZoom()}
+        onHideBars={() => setAreBarsVisible(false)}
+      />
     </>
   );
   const bottomBar = (
@@ -120,11 +120,13 @@ function ViewerContent<Item extends MediaItem>({
           onMutedChange={setIsMuted}
         />
       )}
-      <Filmstrip
-        position={position}
-        source={source}
-        width={viewport.width - insets.left - insets.right}
-      />
+      {hasFilmstrip && (
+        <Filmstrip
+          position={position}
+          source={source}
+          width={viewport.width - insets.left - insets.right}
+        />
+      )}
       <Toolbar commands={[...commands, infoCommand]} />
     </>
   );

@@ -1,26 +1,24 @@
-import { useCallback, useImperativeHandle, useRef, useState } from "react";
+import { useCallback, useImperativeHandle, useState } from "react";
 import type { ReactNode, Ref } from "react";
-import { StyleSheet, View } from "react-native";
+import { I18nManager, StyleSheet, View } from "react-native";
 import { clamp, useAnimatedReaction, useSharedValue, withTiming } from "react-native-reanimated";
 import type { WithTimingConfig } from "react-native-reanimated";
 import { Carousel } from "react-native-reanimated-carousel";
-import type {
-  CarouselItemAnimation,
-  CarouselPanGesture,
-  CarouselRef,
-} from "react-native-reanimated-carousel";
+import type { CarouselItemAnimation, CarouselPanGesture } from "react-native-reanimated-carousel";
 import { scheduleOnRN } from "react-native-worklets";
 
+import { getSnapPage } from "../../lib/viewer/geometry";
 import type { Size } from "../../lib/viewer/geometry";
 import { space } from "../theme/metrics";
 import { DRAG_ACTIVATION_OFFSETS, SETTLE_TIMING } from "./motion";
 
 const PAGE_GAP = space.lg;
+const PAGE_TURN_THRESHOLD = 120;
+/** The sign of a drag toward the next page. */
+const NEXT_PAGE_DIRECTION = I18nManager.isRTL ? 1 : -1;
 /** The two spare slots stay empty, so a swipe that outruns React never shows a stale page. */
 const SLOTS = [0, 1, 2, 3, 4];
 const MOUNTED_OFFSETS = [-1, 0, 1];
-/** Points per second. */
-const MIN_FLICK_VELOCITY = 300;
 
 /** Each method animates, and does nothing at that end of the list. */
 export interface PagerHandle {
@@ -44,11 +42,6 @@ interface PagerProps {
   timing?: WithTimingConfig;
 }
 
-function getNearestPage(scrollOffset: number, pageWidth: number): number {
-  "worklet";
-  return Math.round(-scrollOffset / pageWidth);
-}
-
 function FixedWidthPager({
   ref,
   viewport,
@@ -60,21 +53,23 @@ function FixedWidthPager({
   itemAnimation,
   timing = SETTLE_TIMING,
 }: PagerProps): ReactNode {
-  const carouselRef = useRef<CarouselRef>(null);
   const [currentPage, setCurrentPage] = useState(0);
   const scrollOffset = useSharedValue(0);
-  const draggedPage = useSharedValue(0);
+  const targetPage = useSharedValue(0);
   const pageWidth = viewport.width + PAGE_GAP;
   const firstPage = currentPage - previousCount;
   const lastPage = currentPage + nextCount;
 
+  function showPage(page: number): void {
+    "worklet";
+    const existingPage = clamp(page, firstPage, lastPage);
+    targetPage.set(existingPage);
+    scrollOffset.set(withTiming(-existingPage * pageWidth, timing));
+  }
+
   useImperativeHandle(ref, () => ({
-    showPreviousPage() {
-      if (getNearestPage(scrollOffset.get(), pageWidth) > firstPage) carouselRef.current?.prev();
-    },
-    showNextPage() {
-      if (getNearestPage(scrollOffset.get(), pageWidth) < lastPage) carouselRef.current?.next();
-    },
+    showPreviousPage: () => showPage(targetPage.get() - 1),
+    showNextPage: () => showPage(targetPage.get() + 1),
   }));
 
   const changePage = useCallback(
@@ -85,7 +80,7 @@ function FixedWidthPager({
     [onMove],
   );
   useAnimatedReaction(
-    () => getNearestPage(scrollOffset.get(), pageWidth),
+    () => Math.round(-scrollOffset.get() / pageWidth),
     (page, previousPage) => {
       if (previousPage !== null && page !== previousPage) {
         scheduleOnRN(changePage, page, previousPage);
@@ -94,8 +89,8 @@ function FixedWidthPager({
   );
 
   /**
-   * These run after the carousel's own handlers. A looping carousel has no ends, and it undoes any
-   * drag that is released at rest, however far it went.
+   * These run after the carousel's own handlers, and replace its choice of page. A looping carousel
+   * has no ends, undoes any drag released at rest, and drops a flick made during its animation.
    */
   function configurePanGesture(gesture: CarouselPanGesture): void {
     gesture
@@ -103,31 +98,22 @@ function FixedWidthPager({
       .maxPointers(1)
       .onUpdate(() => {
         "worklet";
-        draggedPage.set(clamp(-scrollOffset.get() / pageWidth, firstPage, lastPage));
-        scrollOffset.set(-draggedPage.get() * pageWidth);
+        scrollOffset.set(clamp(scrollOffset.get(), -lastPage * pageWidth, -firstPage * pageWidth));
       })
-      .onStart(() => {
+      .onEnd(({ translationX, velocityX }) => {
         "worklet";
-        draggedPage.set(-scrollOffset.get() / pageWidth);
-      })
-      .onEnd(({ velocityX }) => {
-        "worklet";
-        const page = draggedPage.get();
-        if (page === firstPage || page === lastPage || Math.abs(velocityX) < MIN_FLICK_VELOCITY) {
-          scrollOffset.set(withTiming(-Math.round(page) * pageWidth, timing));
-        }
+        const direction = getReleaseDirection(translationX, velocityX, PAGE_TURN_THRESHOLD);
+        showPage(targetPage.get() + direction * NEXT_PAGE_DIRECTION);
       });
   }
 
   return (
     <Carousel
-      ref={carouselRef}
       loop
       data={SLOTS}
       itemSize={pageWidth}
       scrollOffsetValue={scrollOffset}
       scrollEnabled={isSwipeEnabled}
-      animation={{ type: "timing", ...timing }}
       itemAnimation={itemAnimation}
       onConfigurePanGesture={configurePanGesture}
       style={viewport}

@@ -7,7 +7,7 @@ import { fitSize, getDetailResolution } from "../../lib/viewer/geometry";
 import type { Size } from "../../lib/viewer/geometry";
 import { useResolvedUri } from "../grid/thumbnail-source";
 import { ImageLayer, ThumbnailLayer } from "./ImageLayer";
-import { PageNotice, UNREADABLE_FILE_MESSAGE } from "./PageNotice";
+import { PageNotice } from "./PageNotice";
 import type { ViewerSource } from "./viewer-source";
 import { Zoomable } from "./Zoomable";
 import type { ZoomControl } from "./Zoomable";
@@ -40,9 +40,7 @@ export function PhotoPage<Item extends MediaItem>({
     if (status !== "loading") onSettled?.(item.id);
   }, [status, onSettled, item.id]);
 
-  if (status === "failed") {
-    return <PageNotice title="Can't show this photo" message={UNREADABLE_FILE_MESSAGE} />;
-  }
+  if (status === "failed") return <PageNotice item={item} source={source} />;
 
   const size = fitSize(item, viewport);
   const detailResolution = getDetailResolution(item, size, PixelRatio.get());

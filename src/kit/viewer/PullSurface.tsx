@@ -5,11 +5,12 @@ import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated"
 import type { SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { getPullDirection } from "../../lib/viewer/geometry";
+import { getReleaseDirection } from "../../lib/viewer/geometry";
 import type { Point } from "../../lib/viewer/geometry";
 import { useAppNavigation } from "../routes";
 import { DRAG_ACTIVATION_OFFSETS, SETTLE_TIMING } from "./motion";
 
+const PULL_THRESHOLD = 100;
 const TAP_SLOP = 10;
 const DOUBLE_TAP_SLOP = 40;
 const DOUBLE_TAP_DELAY_MS = 250;
@@ -50,7 +51,9 @@ export function PullSurface({
     .maxPointers(1)
     .onUpdate(({ translationY }) => pullDistance.set(Math.max(minDistance, translationY)))
     .onEnd(({ translationY, velocityY }, isCompleted) => {
-      const direction = isCompleted ? getPullDirection(translationY, velocityY) : 0;
+      const direction = isCompleted
+        ? getReleaseDirection(translationY, velocityY, PULL_THRESHOLD)
+        : 0;
       pullDistance.set(withTiming(direction > 0 ? viewportHeight : 0, SETTLE_TIMING));
       if (direction > 0) scheduleOnRN(closeScreen);
       if (direction < 0 && onPullUp) scheduleOnRN(onPullUp);

@@ -11,11 +11,9 @@ import { Text } from "../controls/Text";
 import { radius, space } from "../theme/metrics";
 import { createThemedStyles } from "../theme/themed-styles";
 import { ThumbnailLayer } from "./ImageLayer";
-import { PageNotice, UNREADABLE_FILE_MESSAGE } from "./PageNotice";
+import { PageNotice } from "./PageNotice";
 import type { VideoPlayback } from "./use-video-playback";
 import type { ViewerSource } from "./viewer-source";
-
-const FAILURE_TITLE = "Can't play this video";
 
 export interface VideoPageProps<Item> {
   item: Item;
@@ -35,7 +33,7 @@ export function VideoPage<Item extends MediaItem>({
   const styles = useStyles();
   const [hasPosterFailed, setHasPosterFailed] = useState(false);
   if (playback?.errorMessage) {
-    return <PageNotice title={FAILURE_TITLE} message={playback.errorMessage} />;
+    return <PageNotice item={item} source={source} message={playback.errorMessage} />;
   }
 
   const size = fitSize(item, viewport);
@@ -49,9 +47,7 @@ export function VideoPage<Item extends MediaItem>({
           onError={() => setHasPosterFailed(true)}
         />
         {/* A player that lacks the codec plays the sound and reports no error. Any frame covers this. */}
-        {playback?.player && hasPosterFailed && (
-          <PageNotice title={FAILURE_TITLE} message={UNREADABLE_FILE_MESSAGE} />
-        )}
+        {playback?.player && hasPosterFailed && <PageNotice item={item} source={source} />}
         {playback?.player && (
           <View style={size}>
             <VideoView

@@ -28,6 +28,8 @@ export interface ViewerSource<Item> extends ThumbnailSource<Item> {
   openVideo: (item: Item, options: OpenVideoOptions) => Promise<OpenedVideo>;
   /** Called when Info opens. */
   loadDetails: (item: Item) => Promise<ItemDetails>;
+  /** Called when an item cannot be shown. */
+  isInCloud?: (item: Item) => Promise<boolean>;
 }
 
 export function useAssetViewerSource(): ViewerSource<MediaRef> {
@@ -39,6 +41,7 @@ export function useAssetViewerSource(): ViewerSource<MediaRef> {
       getPhotoUri: (asset) => asset.uri,
       openVideo: async (asset) => ({ uri: await getPlayableUri(services.device.media, asset) }),
       loadDetails: (asset) => loadAssetDetails(services, asset),
+      isInCloud: services.device.media.isInCloud,
     }),
     [services, thumbnailSource],
   );

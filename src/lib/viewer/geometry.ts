@@ -4,7 +4,6 @@ export const MAX_SCALE = 5;
 const MAX_DECODED_PIXELS = 16_000_000;
 /** A released drag counts as having continued at its velocity for this long. */
 const PROJECTION_SECONDS = 0.2;
-const PULL_THRESHOLD = 100;
 
 export interface Size {
   width: number;
@@ -30,9 +29,9 @@ export function getDetailResolution(source: Size, content: Size, pixelRatio: num
   return Math.min(MAX_SCALE, Math.sqrt(decodedPixels / displayedPixels));
 }
 
-/** Returns 1 for a completed pull down, -1 for a completed pull up, and 0 for a short or reversed one. */
-export function getPullDirection(distanceY: number, velocityY: number): number {
+/** Returns the sign of a released drag that passes `threshold`, and 0 for a short or reversed one. */
+export function getReleaseDirection(distance: number, velocity: number, threshold: number): number {
   "worklet";
-  const direction = Math.sign(distanceY);
-  return direction * (distanceY + velocityY * PROJECTION_SECONDS) > PULL_THRESHOLD ? direction : 0;
+  const direction = Math.sign(distance);
+  return direction * (distance + velocity * PROJECTION_SECONDS) > threshold ? direction : 0;
 }

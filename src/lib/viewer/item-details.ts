@@ -5,6 +5,8 @@ import type { CaptureMetadata } from "../metadata/capture-metadata";
 import type { Coordinates } from "../metadata/coordinates";
 
 const UNKNOWN = "Unknown";
+/** The sheet's heading can truncate a longer filename. */
+const MAX_HEADING_LENGTH = 45;
 const PIXELS_PER_MEGAPIXEL = 1_000_000;
 /** Cameras show longer exposures as decimals. */
 const MAX_FRACTIONAL_EXPOSURE_SECONDS = 0.25;
@@ -66,6 +68,7 @@ function listDetailRows({ sizeBytes, albumNames, metadata }: ItemDetails): InfoR
 /** Returns the non-empty rows of the Info sheet. `details` is undefined while it loads. */
 export function listInfoRows(item: MediaItem, details: ItemDetails | undefined): InfoRow[] {
   const rows = [
+    { label: "Filename", value: item.filename.length > MAX_HEADING_LENGTH ? item.filename : "" },
     { label: "Date", value: `${formatDate(item.creationTime)} · ${formatTime(item.creationTime)}` },
     { label: "Dimensions", value: formatDimensions(item) },
     { label: "Duration", value: item.mediaType === "video" ? formatDuration(item.duration) : "" },

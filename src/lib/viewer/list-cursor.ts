@@ -27,7 +27,8 @@ export function createCursor<Item extends Identified>(
   items: readonly Item[],
   itemId: string,
 ): ListCursor<Item> {
-  return { items, index: findFirstIndex(items, [itemId]) ?? 0 };
+  const index = findFirstIndex(items, [itemId]);
+  return index === undefined ? { items, index: 0, removedId: itemId } : { items, index };
 }
 
 export function moveCursor<Item>(cursor: ListCursor<Item>, offset: number): ListCursor<Item> {
