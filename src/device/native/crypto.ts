@@ -24,7 +24,7 @@ interface NodeCryptoModule {
     key: Uint8Array,
     iv: Uint8Array,
   ): CipherStream & { setAuthTag(tag: Uint8Array): unknown };
-  createHash(algorithm: "sha256"): { update(data: Uint8Array): unknown; digest(): Uint8Array };
+  createHash(algorithm: "sha256"): { update(data: Uint8Array): unknown; digest(encoding: "hex"): string };
   pbkdf2(
     password: Uint8Array,
     salt: Uint8Array,
@@ -53,7 +53,7 @@ export function createCryptoProvider(modules: CryptoModules): CryptoProvider {
         update: async (bytes) => {
           hash.update(bytes);
         },
-        final: async () => encodeHex(hash.digest()),
+        final: async () => hash.digest("hex"),
       };
     },
     hashBytes: async (bytes) => {

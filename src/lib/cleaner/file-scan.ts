@@ -25,12 +25,12 @@ interface HashStage {
 
 function hashSamples({ files, crypto }: Device, fileUri: string): Promise<string> {
   return runWithReader(files, fileUri, async (reader) => {
-    const samples = new Uint8Array(TOTAL_SAMPLE_BYTES);
-    for (const [index, position] of SAMPLE_POSITIONS.entries()) {
+    const hasher = await crypto.createHasher();
+    for (const position of SAMPLE_POSITIONS) {
       const offset = Math.floor(position * (reader.sizeBytes - SAMPLE_BYTES));
-      samples.set(await readExactly(reader, offset, SAMPLE_BYTES), index * SAMPLE_BYTES);
+      await hasher.update(await readExactly(reader, offset, SAMPLE_BYTES));
     }
-    return crypto.hashBytes(samples);
+    return hasher.final();
   });
 }
 
