@@ -1,4 +1,6 @@
 import type { Device } from "../device/device";
+import { createSharedSwitch } from "./async/shared-switch";
+import type { SharedSwitch } from "./async/shared-switch";
 import { createAssetCaches } from "./cleaner/asset-caches";
 import type { AssetCaches } from "./cleaner/asset-caches";
 import { createKeptCopies } from "./cleaner/kept-copies";
@@ -35,6 +37,7 @@ export interface CoreServices {
   dialogs: Dialogs;
   settings: Settings;
   temporaryFiles: TemporaryFiles;
+  keepAwake: SharedSwitch;
   library: Library;
   assetLists: AssetLists;
   assetOverrides: AssetOverrides;
@@ -77,6 +80,7 @@ export function createCoreServices(device: Device): CoreServices {
     dialogs: createDialogs(),
     settings,
     temporaryFiles: createTemporaryFiles(device),
+    keepAwake: createSharedSwitch((isOn) => device.system.setKeepAwake(isOn)),
     library,
     assetLists: createAssetLists({ library, favorites, trash, albumItems }),
     assetOverrides,

@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 
 import type { MediaRef } from "../../device/media";
 import type { Command } from "../../kit/controls/command";
+import { useKeepAwake } from "../../kit/hooks/use-keep-awake";
 import { useServices } from "../../kit/hooks/use-services";
 import { BackButton } from "../../kit/layout/Header";
 import { Toolbar } from "../../kit/layout/Toolbar";
@@ -23,15 +24,6 @@ import type { Size } from "../../lib/viewer/geometry";
 import { PauseButton } from "./PauseButton";
 import { ITEM_ANIMATIONS, TRANSITION_TIMING } from "./transitions";
 import { useSlideEnd } from "./use-slide-end";
-
-function useKeepAwake(isEnabled: boolean): void {
-  const { system } = useServices().device;
-  useEffect(() => {
-    if (!isEnabled) return undefined;
-    void system.setKeepAwake(true);
-    return () => void system.setKeepAwake(false);
-  }, [system, isEnabled]);
-}
 
 interface SlideshowPlayerProps {
   playlist: Playlist<MediaRef>;

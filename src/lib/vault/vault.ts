@@ -1,5 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
+import { createSharedSwitch } from "../async/shared-switch";
+import type { SharedSwitch } from "../async/shared-switch";
 import type { CoreServices } from "../core-services";
 import { getIds } from "../grid/media-item";
 import type { ReadonlyStore } from "../store";
@@ -10,8 +12,6 @@ import { createLockedError } from "./keyring";
 import type { VaultKey } from "./keyring";
 import { createPendingHides } from "./pending-hides";
 import type { PendingHides } from "./pending-hides";
-import { createSharedSwitch } from "./shared-switch";
-import type { SharedSwitch } from "./shared-switch";
 import { createVaultDirectory } from "./vault-directory";
 import type { VaultEntry } from "./vault-entry";
 import { createVaultFlags } from "./vault-flags";
@@ -68,7 +68,7 @@ export function createVault(core: CoreServices): Vault {
   const flags = createVaultFlags(core);
   const pendingHides = createPendingHides(core, directory);
   const keyManager = createKeyManager(core, directory, flags);
-  const keepAwake = createSharedSwitch((isOn) => device.system.setKeepAwake(isOn));
+
   const dependencies = { ...core, directory, pendingHides, createKey };
   const getDelayMs = (): number => settings.store.getState().autoLockSec * 1000;
   const autoLock = watchAutoLock(device.system, getDelayMs, lock);
@@ -121,7 +121,7 @@ export function createVault(core: CoreServices): Vault {
     keys: readonly VaultKey[],
     task: VaultTask<Result>,
   ): Promise<Result> {
-    const releaseKeepAwake = keepAwake.acquire();
+    const releaseKeepAwake = core.keepAwake.acquire();
     const addedClipIds: string[] = [];
     function onCommit({ id, details }: VaultEntry): void {
       if (details.partOf) addedClipIds.push(id);

@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
-import { coalesceRuns } from "../async/coalesce";
 import type { ReadonlyStore } from "../store";
+import { coalesceRuns } from "./coalesce";
 
 interface SwitchState {
   holderCount: number;
