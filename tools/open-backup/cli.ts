@@ -3,7 +3,6 @@ import path from "node:path";
 
 import { BackupError, DAMAGED_BACKUP_TEXT } from "../../src/lib/backup/format/backup-error";
 import { openBackup } from "../../src/lib/backup/format/backup-reader";
-import { CHUNK_BYTES } from "../../src/lib/files/file-io";
 import { sanitizeFilename } from "../../src/lib/files/filenames";
 import { nodeCodecs } from "./node-codecs";
 import { OutputDirectory } from "./output-directory";
@@ -18,8 +17,8 @@ const EXIT_CODES = { success: 0, failure: 1, usage: 2 };
 
 /** Resolves to true when the backup was whole. */
 async function extractBackup(file: fs.FileHandle, output: OutputDirectory): Promise<boolean> {
-  const backup = await openBackup(nodeCodecs, async () => {
-    const { buffer, bytesRead } = await file.read({ buffer: new Uint8Array(CHUNK_BYTES) });
+  const backup = await openBackup(nodeCodecs, async (maxByteCount) => {
+    const { buffer, bytesRead } = await file.read({ buffer: new Uint8Array(maxByteCount) });
     return buffer.subarray(0, bytesRead);
   });
   const password = await readPassword();

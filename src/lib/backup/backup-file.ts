@@ -1,7 +1,7 @@
 import type { Device } from "../../device/device";
 import { throwIfCancelled } from "../async/cancellation";
 import { createTimeSlicer } from "../async/time-slice";
-import { CHUNK_BYTES, runWithReader } from "../files/file-io";
+import { runWithReader } from "../files/file-io";
 import type { StreamOptions } from "../files/file-io";
 import { openBackup } from "./format/backup-reader";
 import type { OpenedBackup } from "./format/backup-reader";
@@ -16,10 +16,10 @@ export function runWithBackupFile<Result>(
   return runWithReader(device.files, fileUri, async (reader) => {
     const yieldIfDue = createTimeSlicer(device.system);
     let offset = 0;
-    const backup = await openBackup(device, async () => {
+    const backup = await openBackup(device, async (maxByteCount) => {
       await yieldIfDue();
       throwIfCancelled(signal);
-      const chunk = await reader.read(offset, CHUNK_BYTES);
+      const chunk = await reader.read(offset, maxByteCount);
       offset += chunk.length;
       onBytesProcessed?.(chunk.length);
       return chunk;

@@ -1,7 +1,6 @@
 import type { Device } from "../../device/device";
 import { throwIfCancelled } from "../async/cancellation";
 import type { JobContext } from "../feedback/status";
-import { CHUNK_BYTES } from "../files/file-io";
 import { LowStorageError, runWithFreeSpace } from "../files/free-space";
 import { formatNumber } from "../format/quantities";
 import type { VaultDetails, VaultEntry } from "../vault/vault-entry";
@@ -9,7 +8,7 @@ import { isDamageError, verifyFile } from "../vault/vault-file";
 import type { VaultJob } from "../vault/vault-job";
 import { runWithBackupFile } from "./backup-file";
 import type { BackupReport } from "./format/backup-reader";
-import { decodeBase64, getDecodedBytes } from "./format/base64-stream";
+import { decodeBase64, getDecodedBytes, TEXT_CHUNK_LENGTH } from "./format/base64-stream";
 import type { ItemMeta } from "./format/item-meta";
 import type { ContentStream } from "./format/item-reader";
 
@@ -84,7 +83,7 @@ export async function restoreItems(
   /** Checks the space for this item, but reports what the rest of the file needs too. */
   async function addEntry(meta: ItemMeta, streamContent: ContentStream): Promise<VaultEntry> {
     // The reader has buffered up to one chunk that it has not parsed yet.
-    const unparsedBytes = file.sizeBytes - readBytes + CHUNK_BYTES;
+    const unparsedBytes = file.sizeBytes - readBytes + TEXT_CHUNK_LENGTH;
     const laterBytes = Math.max(0, getDecodedBytes(unparsedBytes) - meta.sizeBytes);
     try {
       return await runWithFreeSpace(device.files, meta.sizeBytes, () =>

@@ -5,6 +5,7 @@ export const DAMAGED_BACKUP_TEXT = "Password incorrect or file damaged";
 const USER_MESSAGES = {
   BACKUP_DAMAGED: DAMAGED_BACKUP_TEXT,
   NOT_A_BACKUP: "This file is not a vault backup. Choose another file.",
+  EMPTY_FILE: "This file is empty, not a vault backup. Download or copy it again.",
   BACKUP_TOO_NEW: "This backup needs a newer version of Glassine. Update the app.",
 };
 

@@ -35,7 +35,11 @@ describe("header", () => {
     await expect(readEditedBackup((json) => (json[key] = value))).rejects.toMatchObject({ code });
   });
 
-  test.each(["", "[]", "{}", "\u00FF\u00D8\u00FF"])("rejects %j as not a backup", async (text) => {
+  test("rejects an empty file, as a failed download leaves, with a code of its own", async () => {
+    await expect(readBackupBytes("")).rejects.toMatchObject({ code: "EMPTY_FILE" });
+  });
+
+  test.each(["[]", "{}", "\u00FF\u00D8\u00FF"])("rejects %j as not a backup", async (text) => {
     await expect(readBackupBytes(text)).rejects.toMatchObject({ code: "NOT_A_BACKUP" });
   });
 

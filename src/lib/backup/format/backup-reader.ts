@@ -1,4 +1,5 @@
 import { createDamageError, isDamageError } from "./backup-error";
+import { TEXT_CHUNK_LENGTH } from "./base64-stream";
 import { deriveBackupKey, MAX_FIELD_LENGTH, readHeader } from "./header";
 import type { Codecs } from "./header";
 import type { ItemMeta } from "./item-meta";
@@ -37,10 +38,10 @@ export interface OpenedBackup {
  */
 export async function openBackup(
   codecs: Codecs,
-  readChunk: () => Promise<Uint8Array>,
+  readChunk: (maxByteCount: number) => Promise<Uint8Array>,
 ): Promise<OpenedBackup> {
   const scanner = new JsonScanner(async () => {
-    const chunk = await readChunk();
+    const chunk = await readChunk(TEXT_CHUNK_LENGTH);
     return chunk.length === 0 ? "" : codecs.encoding.decodeLatin1(chunk);
   });
   const header = await readHeader(codecs, scanner);
@@ -61,7 +62,7 @@ async function readTrailer(scanner: JsonScanner): Promise<void> {
     await scanner.readValue(MAX_FIELD_LENGTH);
   }
   await scanner.expectToken("}");
-  await scanner.expectEnd();
+  if (!(await scanner.isAtEnd())) throw createDamageError("Text follows the root object.");
 }
 
 async function readItems(

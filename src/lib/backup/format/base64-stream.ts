@@ -4,6 +4,11 @@ import { createDamageError } from "./backup-error";
 
 const GROUP_BYTES = 3;
 const GROUP_LENGTH = 4;
+/**
+ * The most text that is converted at a time. V8 maps fresh pages for each string over 128 KiB, which
+ * costs more than the conversion itself and raises the peak memory.
+ */
+export const TEXT_CHUNK_LENGTH = 120 * 1024;
 
 export function getBase64Length(byteCount: number): number {
   return Math.ceil(byteCount / GROUP_BYTES) * GROUP_LENGTH;

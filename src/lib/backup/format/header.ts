@@ -57,6 +57,7 @@ export async function readHeader(
   codecs: Codecs,
   scanner: JsonScanner,
 ): Promise<{ salt: Uint8Array; isIntact: boolean }> {
+  if (await scanner.isAtEnd()) throw new BackupError("EMPTY_FILE", "The file has no content.");
   const { fields, hasItems } = await readHeaderFields(scanner);
   if (fields.get("format") !== HEADER_CONSTANTS.format) {
     throw new BackupError("NOT_A_BACKUP", `format is not "${HEADER_CONSTANTS.format}".`);

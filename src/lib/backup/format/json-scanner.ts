@@ -49,9 +49,10 @@ export class JsonScanner {
     if (!(await this.acceptToken(token))) throw createDamageError(`Expected the token ${token}.`);
   }
 
-  async expectEnd(): Promise<void> {
+  /** Skips whitespace, and resolves to true when no text is left. */
+  async isAtEnd(): Promise<boolean> {
     await this.skipWhitespace();
-    if (await this.fillBuffer(1)) throw createDamageError("Expected the end of the text.");
+    return !(await this.fillBuffer(1));
   }
 
   /** Passes the unescaped content of a string of any length to `onText`, in parts. */
