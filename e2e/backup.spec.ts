@@ -122,7 +122,7 @@ test("a shared backup counts once the owner says that it was saved @ios", async 
   phone,
 }) => {
   await openVaultWithPhoto(page, phone);
-  await expect(page.getByText("1 vault item is in no backup.")).toBeVisible();
+  await expect(page.getByText("1 item is in no backup.")).toBeVisible();
   await getButton(page, "Back up now").tap();
   await submitExport(page);
   await expect(getButton(page, "Share")).toBeEnabled();
@@ -227,7 +227,7 @@ test("the Library reminds of a backup after 30 days, with counts only", async ({
   await phone.restart();
 
   await expect(
-    page.getByText(/^No backup for 3\d days\. 1 vault item is in no backup\.$/),
+    page.getByText(/^No vault backup for 3\d days\. 1 item is in no backup\.$/),
   ).toBeVisible();
   await phone.expectAccessible();
 });

@@ -5,6 +5,7 @@ import { Keyboard } from "react-native";
 import { Button } from "../../kit/controls/Button";
 import { Text } from "../../kit/controls/Text";
 import { useServices } from "../../kit/hooks/use-services";
+import { EmptyState } from "../../kit/layout/EmptyState";
 import { useAppNavigation } from "../../kit/routes";
 import type { ImportResult } from "../../lib/backup/backup-import";
 import { DAMAGED_BACKUP_TEXT } from "../../lib/backup/format/backup-error";
@@ -24,24 +25,23 @@ interface StepProps {
 export function PickStep({ error, isBusy }: StepProps): ReactNode {
   const { pickFile } = useServices().backupImport;
   return (
-    <BackupPage
+    <EmptyState
+      icon="document-lock-outline"
       title="Restore from a backup"
-      message="Choose a file that you exported from Glassine. Its items are added to the vault, and those already there are skipped."
-      buttons={
-        <Button
-          variant="filled"
-          label={isBusy ? "Opening…" : "Choose file"}
-          isDisabled={isBusy}
-          onPress={() => void pickFile()}
-        />
-      }
+      message="A backup's items are added to the vault, and those already there are skipped."
     >
+      <Button
+        variant="filled"
+        label={isBusy ? "Opening…" : "Choose file"}
+        isDisabled={isBusy}
+        onPress={() => void pickFile()}
+      />
       {error !== null && (
-        <Text role="alert" aria-live="polite" color="danger">
+        <Text role="alert" aria-live="polite" color="danger" isCentered>
           {error}
         </Text>
       )}
-    </BackupPage>
+    </EmptyState>
   );
 }
 

@@ -108,7 +108,7 @@ export function createBackupExport(
     return dialogs.requestConfirmation({
       title: `Export as ${formatCount(partCount, "file")}?`,
       message:
-        `One file needs ${formatBytes(missingBytes)} more free space. Glassine can prepare ` +
+        `A single file would need ${formatBytes(missingBytes)} more free space. Glassine can prepare ` +
         "smaller ones in turn, each a whole backup of its items. Save each one off this phone.",
       confirmLabel: `Export ${formatCount(partCount, "file")}`,
     });

@@ -1,27 +1,25 @@
 import { LowStorageError } from "../files/free-space";
 import type { VaultEntry } from "../vault/vault-entry";
+import { getItemBytes } from "../vault/vault-items";
 import type { VaultItem } from "../vault/vault-items";
 import { getBase64Length } from "./format/base64-stream";
 
 /** Covers an entry's details, IVs, tags and JSON syntax, and the file's header. */
 const ENTRY_OVERHEAD_BYTES = 1024;
 
-function sumEntries(items: readonly VaultItem[], getValue: (entry: VaultEntry) => number): number {
-  return items.flatMap((item) => item.entries).reduce((sum, entry) => sum + getValue(entry), 0);
+export function getContentBytes(items: readonly VaultItem[]): number {
+  return items.reduce((total, item) => total + getItemBytes(item), 0);
 }
 
-export function getContentBytes(items: readonly VaultItem[]): number {
-  return sumEntries(items, (entry) => entry.details.sizeBytes);
+/** A thumbnail is encoded twice: inside `meta`, and again with it. */
+function estimateEntryBytes({ details, thumbnailSizeBytes }: VaultEntry): number {
+  const byteCount = details.sizeBytes + getBase64Length(thumbnailSizeBytes);
+  return getBase64Length(byteCount) + ENTRY_OVERHEAD_BYTES;
 }
 
 export function estimateBackupBytes(items: readonly VaultItem[]): number {
-  // A thumbnail is encoded twice: inside `meta`, and again with it.
-  return sumEntries(
-    items,
-    ({ details, thumbnailSizeBytes }) =>
-      getBase64Length(details.sizeBytes + getBase64Length(thumbnailSizeBytes)) +
-      ENTRY_OVERHEAD_BYTES,
-  );
+  const entries = items.flatMap((item) => item.entries);
+  return entries.reduce((total, entry) => total + estimateEntryBytes(entry), 0);
 }
 
 /**

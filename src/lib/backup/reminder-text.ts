@@ -14,8 +14,8 @@ interface ReminderInput
 }
 
 function describeCoverage(unprotectedCount: number): string {
-  if (unprotectedCount === 0) return "Nothing has been added since.";
-  return `${formatCount(unprotectedCount, "vault item is", "vault items are")} in no backup.`;
+  if (unprotectedCount === 0) return "Every item is in an older one.";
+  return `${formatCount(unprotectedCount, "item is", "items are")} in no backup.`;
 }
 
 /**
@@ -29,7 +29,7 @@ export function getReminderText(input: ReminderInput): string | null {
 
   const dayCount = countCalendarDays(lastBackupAt ?? firstUseTime ?? now, now);
   if (dayCount >= REMINDER_INTERVAL_DAYS) {
-    return `No backup for ${formatCount(dayCount, "day")}. ${describeCoverage(unprotectedCount)}`;
+    return `No vault backup for ${formatCount(dayCount, "day")}. ${describeCoverage(unprotectedCount)}`;
   }
   // A backup dated in the future was made under a wrong clock, so its age is unknown.
   const hasRecentBackup = lastBackupAt !== null && dayCount >= 0;
