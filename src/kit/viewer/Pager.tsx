@@ -7,7 +7,7 @@ import { Carousel } from "react-native-reanimated-carousel";
 import type { CarouselItemAnimation, CarouselPanGesture } from "react-native-reanimated-carousel";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { getSnapPage } from "../../lib/viewer/geometry";
+import { getReleaseDirection } from "../../lib/viewer/geometry";
 import type { Size } from "../../lib/viewer/geometry";
 import { space } from "../theme/metrics";
 import { DRAG_ACTIVATION_OFFSETS, SETTLE_TIMING } from "./motion";
