@@ -1,5 +1,5 @@
 /** Three input weights and an offset, for encoded (not linear) samples from 0 to 255. */
-type MatrixRow = readonly [number, number, number, number];
+export type MatrixRow = readonly [number, number, number, number];
 
 /** The rows that compute red, green and blue. */
 export type ColorMatrix = readonly [MatrixRow, MatrixRow, MatrixRow];

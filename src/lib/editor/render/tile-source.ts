@@ -8,8 +8,8 @@ import type { Rect, Size } from "../geometry";
 import { decodeTile } from "./decode-tile";
 import type { DecodedTile } from "./decode-tile";
 
-/** "png" is lossless and keeps transparency. "jpeg" is faster. */
-export type TileFormat = ImageSaveOptions["format"];
+/** "png" is lossless and keeps transparency. "jpeg" is cheaper for the native encoder. */
+type TileFormat = ImageSaveOptions["format"];
 
 /** Decoding blocks the JavaScript thread, so the caller decides when it happens. */
 type TileDecoder = () => DecodedTile;
@@ -22,8 +22,8 @@ export interface TileSource extends Size {
 /** Tiles start on JPEG block boundaries, so that their edges add no error of their own. */
 const BLOCK_LENGTH = 16;
 /** Decoding one tile is the longest step of a render. */
-const MAX_TILE_PIXELS = 2048 * BLOCK_LENGTH;
-const TILE_QUALITY = 0.95;
+const MAX_TILE_PIXELS = 1536 * BLOCK_LENGTH;
+const TILE_QUALITY = 0.98;
 /** Native threads cut and encode this many tiles ahead of the one that is being decoded. */
 const PREFETCH_COUNT = 3;
 
