@@ -1,4 +1,6 @@
 import type { Device } from "../device/device";
+import { createSerialQueue } from "./async/serial-queue";
+import type { SerialQueue } from "./async/serial-queue";
 import { createBackupExport } from "./backup/backup-export";
 import type { BackupExport } from "./backup/backup-export";
 import { createBackupImport } from "./backup/backup-import";
@@ -33,6 +35,8 @@ export interface Services extends CoreServices {
   search: Search;
   trashDeletion: TrashDeletion;
   unsavedEdits: UnsavedEdits;
+  /** Saves edited copies one at a time, because each holds full-size bitmaps. */
+  enqueueExport: SerialQueue;
   vault: Vault;
   backupExport: BackupExport;
   backupImport: BackupImport;
@@ -70,6 +74,7 @@ export async function startServices(device: Device): Promise<Services> {
     search: createSearch(core, today.store),
     trashDeletion: createTrashDeletion(core),
     unsavedEdits: createUnsavedEdits(),
+    enqueueExport: createSerialQueue(),
     vault,
     backupExport: createBackupExport(core, vault, backupReminder),
     backupImport: createBackupImport(core, vault, backupReminder),

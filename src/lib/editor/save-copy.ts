@@ -23,11 +23,12 @@ interface SaveRequest {
   onView: (copy: MediaRef) => void;
 }
 
-function createCopy(
+async function createCopy(
   { device, library, temporaryFiles }: Services,
   { asset, recipe }: SaveRequest,
   { signal, reportProgress }: JobContext,
 ): Promise<MediaRef> {
+  throwIfCancelled(signal);
   const { stem } = splitFilename(asset.filename);
   const filename = sanitizeFilename(`${stem}.jpg`, `_edit_${device.system.getCurrentTime()}`);
   const requiredBytes = recipe.crop.width * recipe.crop.height * WORK_BYTES_PER_PIXEL;
@@ -56,17 +57,19 @@ function createCopy(
  * null after a failure or a cancellation, which keep the recipe in `unsavedEdits`.
  */
 export async function saveCopy(services: Services, request: SaveRequest): Promise<MediaRef | null> {
-  const { status, unsavedEdits } = services;
+  const { enqueueExport, status, unsavedEdits } = services;
   const { asset, recipe, onView } = request;
   unsavedEdits.discardRecipe(asset);
   try {
-    const copy = await status.runJob(PROGRESS_TEXT, (job) => createCopy(services, request, job));
+    const copy = await status.runJob(PROGRESS_TEXT, (job) =>
+      enqueueExport(() => createCopy(services, request, job)),
+    );
     status.showMessage("Saved as a new copy", { label: "View", onPress: () => onView(copy) });
     return copy;
   } catch (error) {
     unsavedEdits.keepRecipe(asset, recipe);
     const retry = { label: "Try again", onPress: () => void saveCopy(services, request) };
-    if (isCancellation(error)) status.showMessage("Saving canceled. Your edits are kept.", retry);
+    if (isCancellation(error)) status.showMessage("Saving cancelled. Your edits are kept.", retry);
     else status.showError(describeFailure(error) ?? FAILURE_TEXT, retry);
     return null;
   }
