@@ -1,5 +1,6 @@
 import type { CryptoProvider } from "../../../device/crypto";
 import { throwIfCancelled } from "../../async/cancellation";
+import { waitForForeground } from "../../async/foreground";
 import { createTimeSlicer } from "../../async/time-slice";
 import type { CoreServices } from "../../core-services";
 import type { JobContext } from "../../feedback/status";
@@ -112,9 +113,12 @@ export async function hideAssets(
       copies.push(await assignIds(device.crypto, planned));
       await yieldIfDue();
     }
-    await vault.pendingHides.runWithRecords(mapAssetIdsByCopyId(copies), async () =>
-      deleteOriginals(await listUnchangedIds(await encryptCopies(copies))),
-    );
+    await vault.pendingHides.runWithRecords(mapAssetIdsByCopyId(copies), async () => {
+      const encryptedCopies = await encryptCopies(copies);
+      // Android drops a prompt that is requested from the background, and never answers it.
+      await waitForForeground(device.system);
+      await deleteOriginals(await listUnchangedIds(encryptedCopies));
+    });
   }
 
   try {

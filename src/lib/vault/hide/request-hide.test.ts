@@ -171,6 +171,31 @@ test("the delete prompt locks an open vault on Android without breaking the hide
   expect(await hashVaultContents(running.app)).toEqual(hashes);
 });
 
+test("the delete prompt waits until the owner returns to the app", async () => {
+  const running = await createVaultApp();
+  const { app, controls } = running;
+  runAtProgress(app, "Encrypting 1 of 1", controls.enterBackground);
+
+  const hiding = hidePhotos(running, [{}]);
+  await expect.poll(() => listVaultFiles(controls)).toHaveLength(1);
+  expect(controls.listPrompts("delete")).toEqual([]);
+  controls.enterForeground();
+  await hiding;
+
+  expect(controls.listAssets()).toEqual([]);
+});
+
+test("hiding a shared photo deletes the copy that was staged for the share sheet", async () => {
+  const running = await createVaultApp();
+  const assets = await addPhotos(running, [{}]);
+  await running.app.assetSharing.shareAssets(assets);
+  expect(listLeftoverFiles(running.controls)).toHaveLength(1);
+
+  await requestHide(running.app, assets);
+
+  expect(listLeftoverFiles(running.controls)).toEqual([]);
+});
+
 test("a second request during a hide adds no second copy", async () => {
   const running = await createVaultApp();
   const assets = await addPhotos(running, [{}]);
