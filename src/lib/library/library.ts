@@ -32,6 +32,8 @@ export interface Library {
    * be named `sanitizeFilename(details.filename)`.
    */
   importFile: (fileUri: string, details: AssetDetails) => Promise<MediaRef>;
+  /** Adds newly created assets to memory only. Each call lays the grid out again. */
+  addAssets: (assets: readonly MediaRef[]) => void;
   /** Drops assets from memory only. */
   removeAssets: (assetIds: readonly string[]) => void;
 }
@@ -112,6 +114,10 @@ export function createLibrary(
       addAssets([asset]);
       publishAssets();
       return { ...asset, ...details };
+    },
+    addAssets(assets) {
+      addAssets(assets);
+      publishAssets();
     },
     removeAssets,
   };

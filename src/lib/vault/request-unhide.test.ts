@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import fs from "node:fs";
 
 import { describe, expect, test } from "vitest";
 
@@ -132,6 +133,21 @@ test("a Live Photo is one vault item, and comes back as a photo and a video", as
 
   const filenames = running.app.library.store.getState().assets.map(({ filename }) => filename);
   expect(filenames.sort()).toEqual(["IMG_7.JPG", "IMG_7.MOV"]);
+});
+
+test("hiding an unhidden item again erases the name that was stored for it", async () => {
+  const running = await createVaultApp({ os: "ios" });
+  const { app, controls } = running;
+  const isNameStored = () =>
+    controls.listAppFiles().some((filePath) => fs.readFileSync(filePath).includes("secret"));
+  await hidePhotos(running, [{ filename: "secret.jpg" }]);
+  await unhideAll(running);
+  expect(isNameStored()).toBe(true);
+
+  await requestHide(app, app.library.store.getState().assets);
+
+  expect(isNameStored()).toBe(false);
+  expect(await listVaultItems(app)).toMatchObject([{ filename: "secret.jpg" }]);
 });
 
 test("a damaged file stays in the vault, adds no asset and does not stop the others", async () => {

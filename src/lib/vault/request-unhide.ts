@@ -1,3 +1,4 @@
+import type { MediaRef } from "../../device/media";
 import { isCancellation, throwIfCancelled } from "../async/cancellation";
 import { createTimeSlicer } from "../async/time-slice";
 import type { JobContext, Status } from "../feedback/status";
@@ -35,18 +36,20 @@ async function unhideItems(
   items: readonly VaultItem[],
   context: JobContext,
 ): Promise<UnhideResult> {
-  const { device, vault } = services;
+  const { device, library, vault } = services;
   const sizes = items.map(getItemBytes);
   const totalBytes = sizes.reduce((total, sizeBytes) => total + sizeBytes, 0);
   const largestBytes = sizes.reduce((largest, sizeBytes) => Math.max(largest, sizeBytes), 0);
   const progress = trackTransfer(context, "Unhiding", items.length, totalBytes);
   const yieldIfDue = createTimeSlicer(device.system);
   const result: UnhideResult = { restoredCount: 0, damagedCount: 0 };
+  const createdAssets: MediaRef[] = [];
+  const options = { ...progress, onAssetCreated: (asset: MediaRef) => createdAssets.push(asset) };
 
   async function unhideItem(item: VaultItem): Promise<void> {
     try {
       await runWithFreeSpace(device.files, COPY_COUNT * getItemBytes(item), () =>
-        restoreItem(services, job, item, progress),
+        restoreItem(services, job, item, options),
       );
       result.restoredCount += 1;
     } catch (error) {
@@ -68,6 +71,8 @@ async function unhideItems(
     return result;
   } catch (error) {
     return { ...result, error };
+  } finally {
+    library.addAssets(createdAssets);
   }
 }
 

@@ -9,6 +9,10 @@ import { getMainEntry } from "./vault-items";
 import type { VaultItem } from "./vault-items";
 import type { VaultJob } from "./vault-job";
 
+interface RestoreOptions extends StreamOptions {
+  onAssetCreated: (asset: MediaRef) => void;
+}
+
 /** Reads the new asset back from the library, because Android's copy can fail without an error. */
 function verifyAsset(
   { device, temporaryFiles }: CoreServices,
@@ -49,15 +53,17 @@ async function restoreEntry(
   core: CoreServices,
   job: VaultJob,
   entry: VaultEntry,
-  options: StreamOptions,
+  { onAssetCreated, ...options }: RestoreOptions,
 ): Promise<void> {
   const { details } = entry;
   const asset = await core.temporaryFiles.runInWorkDirectory(async (directoryUri) => {
     const plaintextOptions = { ...options, directoryUri, usesOriginalName: true };
     const fileUri = await writePlaintextFile(job.getFile(entry), details, plaintextOptions);
-    const { originalName: filename, createdAt: creationTime } = details;
-    return core.library.importFile(fileUri, { filename, creationTime });
+    return core.device.media.createAsset(fileUri);
   });
+  const { originalName: filename, createdAt: creationTime } = details;
+  core.assetOverrides.setDetails(asset, { filename, creationTime });
+  onAssetCreated(asset);
   await core.assetOverrides.flush();
   await verifyAsset(core, asset, details, { onBytesProcessed: options.onBytesProcessed });
   await restoreMembership(core, asset.id, details);
@@ -72,9 +78,9 @@ export async function restoreItem(
   core: CoreServices,
   job: VaultJob,
   item: VaultItem,
-  options: StreamOptions,
+  options: RestoreOptions,
 ): Promise<void> {
   const [, clip] = item.entries;
   await restoreEntry(core, job, getMainEntry(item), options);
-  if (clip) await restoreEntry(core, job, clip, { onBytesProcessed: options.onBytesProcessed });
+  if (clip) await restoreEntry(core, job, clip, { ...options, signal: undefined });
 }
