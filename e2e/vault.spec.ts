@@ -4,14 +4,10 @@ import path from "node:path";
 import type { Page } from "@playwright/test";
 
 import type { Phone } from "./support/phone";
+import { getButton } from "./support/steps";
 import { expect, test } from "./support/test";
 import { hideTiles, openVault, selectTiles, startHide } from "./support/vault";
-
-const CLIP_PATH = path.join(__dirname, "../dev/samples/clips/sea.mp4");
-
-function getButton(page: Page, name: string) {
-  return page.getByRole("button", { name, exact: true });
-}
+import { getCurrentItem, SAMPLE_VIDEO_PATH } from "./support/viewer";
 
 /** Launches the app, hides "secret.jpg" and leaves "public.jpg" in the library. */
 async function launchWithHiddenPhoto(page: Page, phone: Phone) {
@@ -79,7 +75,7 @@ test("with a 1 minute delay, 59 s in the background stays open and 61 s locks", 
 
   leaveApp(phone, 59_000);
   await phone.getTile("secret.jpg").tap();
-  await expect(page.getByRole("img", { name: "secret.jpg" })).toBeVisible();
+  await expect(getCurrentItem(page, "secret.jpg")).toBeVisible();
   leaveApp(phone, 61_000);
 
   await expect(getButton(page, "Unlock")).toBeVisible();
@@ -187,7 +183,7 @@ test("Unhide in the viewer restores the same bytes after a restart @ios", async 
   await phone.restart();
   await openVault(page, phone);
   await phone.getTile("secret.jpg").tap();
-  await expect(page.getByRole("img", { name: "secret.jpg" })).toBeVisible();
+  await expect(getCurrentItem(page, "secret.jpg")).toBeVisible();
   await phone.expectAccessible();
 
   await getButton(page, "Unhide").tap();
@@ -221,7 +217,7 @@ test("after viewing and locking, no app file holds a hidden name, content or thu
     await phone.controls.addAsset({ filename: "secret.jpg" }),
     await phone.controls.addAsset({
       filename: "secret.mp4",
-      sourcePath: CLIP_PATH,
+      sourcePath: SAMPLE_VIDEO_PATH,
       creationTime: 1,
     }),
   ];
@@ -230,7 +226,7 @@ test("after viewing and locking, no app file holds a hidden name, content or thu
   await hideTiles(page, phone, ["secret.jpg", "secret.mp4"]);
   await openVault(page, phone);
   await phone.getTile("secret.jpg").tap();
-  await expect(page.getByRole("img", { name: "secret.jpg" })).toBeVisible();
+  await expect(getCurrentItem(page, "secret.jpg")).toBeVisible();
   await phone.touch.swipe("left");
   await expect
     .poll(() => page.locator("video").evaluate((video: HTMLVideoElement) => video.currentTime))
