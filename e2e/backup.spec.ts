@@ -7,14 +7,12 @@ import type { PromptButton } from "../dev/fakes/world/prompts";
 import { MS_PER_DAY } from "../src/lib/format/calendar";
 import { createBackupBytes, PASSWORD, readBackupBytes } from "../test/backup-files";
 import type { Phone } from "./support/phone";
+import { getButton, tapButtons } from "./support/steps";
 import { expect, test } from "./support/test";
+import { hideTiles, openVault } from "./support/vault";
 
 const FILENAMES = ["beach.jpg", "party.jpg"];
 const DAMAGE_TEXT = "Password incorrect or file damaged";
-
-function getButton(page: Page, name: string) {
-  return page.getByRole("button", { name, exact: true });
-}
 
 /** Puts a backup of two photos where the file picker lists it. */
 async function addBackupFile(phone: Phone, editBackup = (backup: Buffer) => backup) {
@@ -29,23 +27,16 @@ async function addBackupFile(phone: Phone, editBackup = (backup: Buffer) => back
   fs.writeFileSync(path.join(phone.stateDirectory, "outbox", "backup.json"), backup);
 }
 
-async function hidePhoto(page: Page, phone: Phone, filename: string) {
-  await phone.touch.longPress(phone.getTile(filename));
-  await getButton(page, "Move to vault").tap();
-  await page.getByRole("dialog").getByRole("button", { name: "Move to vault" }).tap();
-  await phone.answerSystemDialog("Delete");
-  await expect(phone.getTile(filename)).toBeHidden();
+/** An Android picker or share sheet sends the app to the background, which locks the vault. */
+async function unlockAfterSystemUi(page: Page, phone: Phone) {
+  if (phone.os !== "android") return;
+  await getButton(page, "Unlock").tap();
+  await phone.answerSystemDialog("Authenticate");
 }
 
-/** An Android picker sends the app to the background, which locks the vault. */
 async function answerPicker(page: Page, phone: Phone, button: PromptButton) {
   await phone.answerSystemDialog(button);
-  if (phone.os === "android") await getButton(page, "Unlock").tap();
-}
-
-async function openExport(page: Page) {
-  await getButton(page, "More").tap();
-  await getButton(page, "Export backup").tap();
+  await unlockAfterSystemUi(page, phone);
 }
 
 async function submitExport(page: Page, password = PASSWORD, confirmation = password) {
@@ -55,7 +46,7 @@ async function submitExport(page: Page, password = PASSWORD, confirmation = pass
 }
 
 async function pickBackupFile(page: Page, phone: Phone) {
-  await getButton(page, "Vault").tap();
+  await openVault(page, phone);
   await getButton(page, "Import backup").tap();
   await getButton(page, "Choose file").tap();
   await answerPicker(page, phone, "Open");
@@ -71,20 +62,18 @@ async function openVaultWithPhoto(page: Page, phone: Phone) {
   const { id } = await phone.controls.addAsset({ filename: "beach.jpg" });
   const bytes = phone.controls.readAssetBytes(id);
   await phone.launch();
-  await hidePhoto(page, phone, "beach.jpg");
-  await getButton(page, "Vault").tap();
+  await hideTiles(page, phone, ["beach.jpg"]);
+  await openVault(page, phone);
   await expect(phone.getTile("beach.jpg")).toBeVisible();
   return bytes;
 }
-
-test.beforeEach(({ phone }) => phone.controls.answerAllPrompts("authenticate", "Authenticate"));
 
 test("acceptance 9: a backup restores the vault after the app's data is cleared", async ({
   page,
   phone,
 }) => {
   const bytes = await openVaultWithPhoto(page, phone);
-  await openExport(page);
+  await tapButtons(page, "More", "Export backup");
   await submitExport(page, "sunflower9");
   await getButton(page, "Save to folder").tap();
   await answerPicker(page, phone, "Use this folder");
@@ -108,7 +97,7 @@ test("acceptance 9: a backup restores the vault after the app's data is cleared"
 
 test("the export form shows each error beside its field", async ({ page, phone }) => {
   await openVaultWithPhoto(page, phone);
-  await openExport(page);
+  await tapButtons(page, "More", "Export backup");
 
   await submitExport(page, "short");
   await expect(page.getByRole("alert")).toHaveText("Use 8 characters or more.");
@@ -131,7 +120,7 @@ test("a shared backup counts once the owner says that it was saved @ios", async 
   await getButton(page, "Share").tap();
   await phone.answerSystemDialog("Share");
   await getButton(page, "It was saved").tap();
-  if (phone.os === "android") await getButton(page, "Unlock").tap();
+  await unlockAfterSystemUi(page, phone);
   await getButton(page, "Done").tap();
 
   await expect(phone.getTile("beach.jpg")).toBeVisible();
@@ -142,7 +131,7 @@ test("leaving an unsaved backup asks first, then deletes the file", async ({ pag
   const listStagedFiles = () =>
     phone.controls.listAppFiles().filter((filePath) => filePath.includes("glassine-backup-"));
   await openVaultWithPhoto(page, phone);
-  await openExport(page);
+  await tapButtons(page, "More", "Export backup");
   await submitExport(page);
   await expect(getButton(page, "Save to folder")).toBeEnabled();
   expect(listStagedFiles()).toHaveLength(1);
@@ -160,7 +149,7 @@ test("a vault too large for the free space is saved as several files", async ({ 
   await pickBackupFile(page, phone);
   await submitImport(page);
   await getButton(page, "View vault").tap();
-  await openExport(page);
+  await tapButtons(page, "More", "Export backup");
   phone.controls.setFreeBytes(50_600_000);
 
   await submitExport(page);

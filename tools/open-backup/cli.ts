@@ -3,6 +3,7 @@ import path from "node:path";
 
 import { BackupError, DAMAGED_BACKUP_TEXT } from "../../src/lib/backup/format/backup-error";
 import { openBackup } from "../../src/lib/backup/format/backup-reader";
+import { describeImportCounts } from "../../src/lib/backup/import-counts";
 import { sanitizeFilename } from "../../src/lib/files/filenames";
 import { nodeCodecs } from "./node-codecs";
 import { OutputDirectory } from "./output-directory";
@@ -33,8 +34,8 @@ async function extractBackup(file: fs.FileHandle, output: OutputDirectory): Prom
   });
   for (const name of report.damagedNames) console.error(`Damaged: ${sanitizeFilename(name)}`);
   if (report.intactCount + report.damagedCount > 0) {
-    const { restored, skipped } = counts;
-    console.log(`${restored} restored, ${skipped} skipped, ${report.damagedCount} damaged`);
+    const { restored: restoredCount, skipped: skippedCount } = counts;
+    console.log(describeImportCounts({ ...report, restoredCount, skippedCount }));
   }
   return report.isWhole;
 }

@@ -5,7 +5,7 @@ import path from "node:path";
 import { hasErrorCode } from "../../src/device/errors";
 import type { ItemMeta } from "../../src/lib/backup/format/item-meta";
 import type { ContentStream } from "../../src/lib/backup/format/item-reader";
-import { sanitizeFilename, splitFilename } from "../../src/lib/files/filenames";
+import { sanitizeFilename } from "../../src/lib/files/filenames";
 
 const OWNER_ONLY_MODE = 0o600;
 
@@ -66,10 +66,9 @@ export class OutputDirectory {
   }
 
   private async renamePartialFile(meta: ItemMeta): Promise<"restored" | "skipped"> {
-    const { stem, extension } = splitFilename(sanitizeFilename(meta.originalName));
     for (let copyNumber = 0; ; copyNumber++) {
       const suffix = copyNumber === 0 ? "" : ` (${copyNumber})`;
-      const filePath = path.join(this.directory, stem + suffix + extension);
+      const filePath = path.join(this.directory, sanitizeFilename(meta.originalName, suffix));
       if (this.itemPaths.has(filePath)) continue;
       const isReserved = reserveFile(filePath);
       if (isReserved) fs.renameSync(this.partialFilePath, filePath);

@@ -12,8 +12,8 @@ import { DAMAGED_BACKUP_TEXT } from "../../lib/backup/format/backup-error";
 import type { PickedBackup } from "../../lib/backup/picked-backup";
 import { formatCount } from "../../lib/format/quantities";
 import { BackupPage } from "./BackupPage";
+import { CountTable } from "./CountTable";
 import { FileCard } from "./FileCard";
-import { ImportCounts } from "./ImportCounts";
 import { NameList } from "./NameList";
 import { PasswordField } from "./PasswordField";
 
@@ -116,7 +116,7 @@ export function ResultStep({ result }: { result: ImportResult }): ReactNode {
         </>
       }
     >
-      <ImportCounts result={result} />
+      <CountTable result={result} />
       {!isWhole && <NameList title={DAMAGED_BACKUP_TEXT} names={damagedNames} />}
     </BackupPage>
   );

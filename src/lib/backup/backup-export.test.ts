@@ -113,6 +113,14 @@ describe("Save to folder", () => {
     expect(listLeftoverFiles(controls)).toHaveLength(1);
   });
 
+  test("a staged file that the system has evicted restarts the export", async () => {
+    const { app, controls } = await createStagedExport();
+    fs.rmSync(listLeftoverFiles(controls)[0]!);
+    await app.backupExport.saveToDirectory();
+    expect(getStatusText(app)).toContain("Export again");
+    expect(app.backupExport.store.getState().partCount).toBe(0);
+  });
+
   test.each([5, null])("a copy whose size is %s is no backup", async (sizeBytes) => {
     const { app } = await createStagedExport();
     app.device.sharing.copyToPickedDirectory = async () => sizeBytes;

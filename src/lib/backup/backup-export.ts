@@ -148,9 +148,24 @@ export function createBackupExport(
     await stagePart(createBackupStager(core, job, context, totalBytes), pendingPlan);
   }
 
+  async function resetState(): Promise<void> {
+    const { stagedPart } = store.getState();
+    pendingPlan = null;
+    store.setState(store.getInitialState());
+    await stagedPart?.release();
+  }
+
   async function savePart(saveFile: (part: StagedBackup) => Promise<boolean>): Promise<void> {
     const { stagedPart, partCount, savedParts: earlierParts } = store.getState();
-    if (!stagedPart || !(await saveFile(stagedPart))) return;
+    if (!stagedPart) return;
+    // The system may empty the cache at any time.
+    if ((await device.files.getFileSize(stagedPart.uri)) !== stagedPart.sizeBytes) {
+      status.showError("The phone removed the prepared file to free space. Export again.");
+      await resetState();
+      return;
+    }
+    if (!(await saveFile(stagedPart))) return;
+
     const savedParts = [...earlierParts, stagedPart];
     if (savedParts.length < partCount) {
       reminder.markBackedUp(stagedPart.entryIds);
@@ -179,12 +194,6 @@ export function createBackupExport(
     saveToDirectory: () =>
       runTask(() => savePart((part) => copyBackupToDirectory(core, part)), SAVE_FAILURE_TEXT),
     shareFile: () => runTask(() => savePart(sharePart), SAVE_FAILURE_TEXT),
-    resetExport: () =>
-      runTask(async () => {
-        const { stagedPart } = store.getState();
-        pendingPlan = null;
-        store.setState(store.getInitialState());
-        await stagedPart?.release();
-      }),
+    resetExport: () => runTask(resetState),
   };
 }

@@ -207,6 +207,13 @@ describe("interruption", () => {
     expect(listLeftoverFiles(controls)).toEqual([]);
   });
 
+  test("a copy that the system has evicted asks for the file again", async () => {
+    const { app, controls } = await createPickedImport();
+    fs.rmSync(listLeftoverFiles(controls)[0]!);
+    await app.backupImport.startImport(PASSWORD);
+    expect(getStatusText(app)).toContain("Choose the file again");
+  });
+
   test("Cancel abandons a copy of the picked file that never ends", async () => {
     const running = await createVaultApp();
     running.app.device.sharing.importPickedFile = () => new Promise(() => {});

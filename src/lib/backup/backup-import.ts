@@ -1,7 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
 import type { CoreServices } from "../core-services";
-import { formatNumber } from "../format/quantities";
 import { getIds } from "../grid/media-item";
 import type { ReadonlyStore } from "../store";
 import type { Vault } from "../vault/vault";
@@ -10,6 +9,8 @@ import { buildVaultItems } from "../vault/vault-items";
 import type { BackupReminder } from "./backup-reminder";
 import { BackupError, DAMAGED_BACKUP_TEXT } from "./format/backup-error";
 import type { BackupReport } from "./format/backup-reader";
+import { describeImportCounts } from "./import-counts";
+import type { ImportCounts } from "./import-counts";
 import { COPY_PROGRESS_TEXT, copyPickedBackup } from "./picked-backup";
 import type { PickedBackup } from "./picked-backup";
 import { restoreItems } from "./restore-items";
@@ -21,11 +22,7 @@ const FAILURE_TEXTS = {
 };
 const PICK_FAILURE_TEXT = "That file couldn't be opened. Copy it to this phone and try again.";
 
-export interface ImportResult extends Omit<BackupReport, "intactCount"> {
-  restoredCount: number;
-  /** Items that the vault had already. */
-  skippedCount: number;
-}
+export type ImportResult = ImportCounts & Pick<BackupReport, "isWhole" | "damagedNames">;
 
 interface ImportState {
   file: PickedBackup | null;
@@ -51,16 +48,6 @@ export interface BackupImport {
 /** Counts a Live Photo once, as the vault's grid does. */
 function countItems(entries: readonly VaultEntry[]): number {
   return buildVaultItems({ entries, unreadableFiles: [] }, [], 0).length;
-}
-
-export function describeImportCounts(
-  counts: Pick<ImportResult, "restoredCount" | "skippedCount" | "damagedCount">,
-): string {
-  return [
-    `${formatNumber(counts.restoredCount)} restored`,
-    `${formatNumber(counts.skippedCount)} skipped`,
-    `${formatNumber(counts.damagedCount)} damaged`,
-  ].join(", ");
 }
 
 export function createBackupImport(
@@ -96,6 +83,13 @@ export function createBackupImport(
   async function importFile(password: string): Promise<void> {
     const { file } = store.getState();
     if (!file) return;
+    // The system may empty the cache at any time.
+    if ((await device.files.getFileSize(file.uri)) !== file.sizeBytes) {
+      status.showError("The phone removed Glassine's copy to free space. Choose the file again.");
+      await releaseFile(null);
+      return;
+    }
+
     store.setState({ error: null });
     const entries = { restored: [] as VaultEntry[], skipped: [] as VaultEntry[] };
     const { intactCount, ...report } = await runJob("Reading the backup", (context) =>
@@ -113,7 +107,7 @@ export function createBackupImport(
 
     const restoredCount = countItems(entries.restored);
     const result = { ...report, restoredCount, skippedCount: countItems(entries.skipped) };
-    status.showMessage(`${describeImportCounts(result)}.`);
+    status.showMessage(describeImportCounts(result));
     await releaseFile(result);
   }
 

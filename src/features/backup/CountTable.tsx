@@ -13,7 +13,7 @@ const ROWS = [
   { field: "damagedCount", label: "Damaged or missing" },
 ] as const;
 
-export function ImportCounts({ result }: { result: ImportResult }): ReactNode {
+export function CountTable({ result }: { result: ImportResult }): ReactNode {
   const styles = useStyles();
   return (
     <View>
