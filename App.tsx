@@ -20,6 +20,7 @@ import { ServicesContext } from "./src/kit/hooks/use-services";
 import { DialogHost } from "./src/kit/overlays/DialogHost";
 import { darkTheme, lightTheme } from "./src/kit/theme/theme";
 import { fontFamily } from "./src/kit/theme/typography";
+import { FocusedScreenTheme } from "./src/kit/theme/ViewerTheme";
 import { startServices } from "./src/lib/services";
 import type { Services } from "./src/lib/services";
 
@@ -61,8 +62,10 @@ function AppContent({ services }: { services: Services }): ReactNode {
             <PaperProvider theme={theme}>
               <StatusBar style="auto" />
               <Routes />
-              <AlbumPickerHost />
-              <DialogHost />
+              <FocusedScreenTheme>
+                <AlbumPickerHost />
+                <DialogHost />
+              </FocusedScreenTheme>
             </PaperProvider>
             <ThemeProvider theme={theme}>
               <AppSwitcherCover />

@@ -4,6 +4,6 @@ import { install } from "react-native-quick-crypto";
 
 import { addLatin1Support } from "./src/device/native/text-decoder";
 
-// Defines `Buffer` for jpeg-js's encoder and `crypto` for uuid.
+// Defines `crypto` for uuid.
 install();
 globalThis.TextDecoder = addLatin1Support(globalThis.TextDecoder);
