@@ -183,6 +183,18 @@ test("View in the status line opens the copy", async ({ page, phone }) => {
   await expect(page.getByRole("img", { name: /photo_edit_\d+\.jpg/ })).toBeInViewport();
 });
 
+test("reopening the editor after a failed save restores the edit", async ({ page, phone }) => {
+  const editor = await EditorPage.open(page, phone);
+  await editor.tapButton("Flip vertical");
+  phone.controls.setFreeBytes(0);
+  await editor.tapButton("Save");
+  await expect(page.getByText("Not enough storage")).toBeVisible();
+  phone.controls.setFreeBytes(null);
+
+  await editor.tapButton("Edit");
+  await expectPreviewAndCopy(editor, [0.25, 0.25, bottomLeft]);
+});
+
 test("a damaged file is explained in place", async ({ page, phone }) => {
   await EditorPage.open(page, phone, { filename: "broken.jpg", bytes: Buffer.from("not a photo") });
   await expect(page.getByRole("heading", { name: "Can't edit this photo" })).toBeVisible();

@@ -4,6 +4,7 @@ import type { AssetInput } from "../../dev/fakes/library/stored-assets";
 import { openBitmap } from "../../dev/fakes/pictures/bitmap";
 import type { MediaRef } from "../../src/device/media";
 import type { Phone } from "./phone";
+import { getButton } from "./steps";
 
 /** A position as fractions of the displayed photo's width and height. */
 type PhotoPosition = [number, number];
@@ -50,7 +51,7 @@ export class EditorPage {
   }
 
   tapButton(name: string): Promise<void> {
-    return this.page.getByRole("button", { name, exact: true }).tap();
+    return getButton(this.page, name).tap();
   }
 
   selectTab(name: string): Promise<void> {

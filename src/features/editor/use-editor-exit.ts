@@ -1,6 +1,6 @@
 import { usePreventRemove } from "@react-navigation/native";
 import type { NavigationAction } from "@react-navigation/native";
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import { useStore } from "zustand";
 
 import { useServices } from "../../kit/hooks/use-services";
@@ -19,6 +19,12 @@ export function useEditorExit({ asset, history }: EditorSession): (() => void) |
   const isEdited = useStore(history.store, ({ recipe }) => hasChanges(recipe));
   const isSavingRef = useRef(false);
 
+  // The open editor takes over a restored recipe, so the status line's Try again is obsolete.
+  useEffect(() => {
+    if (services.unsavedEdits.findRecipe(asset)) services.status.dismissMessage();
+    services.unsavedEdits.discardRecipe(asset);
+  }, [services, asset]);
+
   async function confirmDiscard(action: NavigationAction): Promise<void> {
     const shouldDiscard = await services.dialogs.requestChoice({
       title: "Discard your edits?",
@@ -28,9 +34,7 @@ export function useEditorExit({ asset, history }: EditorSession): (() => void) |
         { label: "Discard", variant: "destructive", value: true },
       ],
     });
-    if (!shouldDiscard) return;
-    services.unsavedEdits.discardRecipe(asset);
-    navigation.dispatch(action);
+    if (shouldDiscard) navigation.dispatch(action);
   }
 
   usePreventRemove(isEdited, ({ data }) => {

@@ -57,9 +57,10 @@ async function createCopy(
  * null after a failure or a cancellation, which keep the recipe in `unsavedEdits`.
  */
 export async function saveCopy(services: Services, request: SaveRequest): Promise<MediaRef | null> {
-  const { enqueueExport, status, unsavedEdits } = services;
+  const { enqueueExport, keepAwake, status, unsavedEdits } = services;
   const { asset, recipe, onView } = request;
   unsavedEdits.discardRecipe(asset);
+  const releaseKeepAwake = keepAwake.acquire();
   try {
     const copy = await status.runJob(PROGRESS_TEXT, (job) =>
       enqueueExport(() => createCopy(services, request, job)),
@@ -72,5 +73,7 @@ export async function saveCopy(services: Services, request: SaveRequest): Promis
     if (isCancellation(error)) status.showMessage("Saving cancelled. Your edits are kept.", retry);
     else status.showError(describeFailure(error) ?? FAILURE_TEXT, retry);
     return null;
+  } finally {
+    releaseKeepAwake();
   }
 }
