@@ -91,6 +91,9 @@ export function createSearch(core: CoreServices, today: ReadonlyStore<number>): 
     isIndexCurrent,
     refreshIndex: coalesceRuns(async () => {
       if (isIndexCurrent()) return;
+      // Loading the month names is slow, and would otherwise delay the first keystroke.
+      getKeywords();
+      await core.device.system.yieldToEventLoop();
       store.setState(await buildSearchIndex(core.device.system, library.store.getState()), true);
     }),
     createSelector(text, filters) {
