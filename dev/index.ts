@@ -1,5 +1,6 @@
 import "@expo/metro-runtime";
 import "./browser/globals";
+import "./browser/covered-screens.css";
 import "./browser/styles.css";
 import { mountApp } from "./browser/mount-app";
 import { mountPanel } from "./browser/panel/mount-panel";

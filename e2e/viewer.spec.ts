@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import type { Phone } from "./support/phone";
-import { getButton } from "./support/steps";
+import { getButton, getVisibleTiles } from "./support/steps";
 import { expect, test } from "./support/test";
 import { addOrderedAssets, getCurrentItem } from "./support/viewer";
 
@@ -212,13 +212,35 @@ test("unreadable files say so, and can be swiped past", async ({ page, phone }) 
   await expect(page.getByText("Can't play this video")).toBeInViewport();
 });
 
+test("an item that iCloud cannot supply is not called damaged", async ({ page, createPhone }) => {
+  const phone = await createPhone({ os: "ios" });
+  await addOrderedAssets(phone, ["a.jpg"], { bytes: new Uint8Array(), isInCloud: true });
+  await phone.launch();
+
+  await phone.getTile("a.jpg").tap();
+
+  await expect(page.getByText("It's stored in iCloud")).toBeVisible();
+});
+
+test("rotating keeps the item, and the menu replaces the filmstrip", async ({ page, phone }) => {
+  await openViewer(page, phone, PHOTOS, "b.jpg");
+
+  await page.setViewportSize({ width: 844, height: VIEWPORT_WIDTH });
+  await expect(page.getByTestId("filmstrip")).toBeHidden();
+  await getButton(page, "More").tap();
+  await getButton(page, "Next").tap();
+
+  await expect(getCurrentItem(page, "c.jpg")).toBeInViewport({ ratio: 1 });
+});
+
 test("a list of 100,000 items mounts only what is near the current one", async ({
   page,
   createPhone,
 }) => {
   const phone = await createPhone({ itemCount: 100_000 });
   await phone.launch();
-  await page.getByRole("button", { name: /\.jpg/ }).first().tap();
+  await phone.touch.drag(page.getByRole("slider", { name: "Scrubber" }), { x: 370, y: 720 });
+  await getVisibleTiles(page).first().tap();
 
   // More swipes than the pager has slots.
   const shownFilenames = new Set<string>();
@@ -233,4 +255,5 @@ test("a list of 100,000 items mounts only what is near the current one", async (
 
   expect(shownFilenames.size).toBe(7);
   expect(await page.getByRole("button", { name: /^Show / }).count()).toBeLessThan(40);
+  expect(await page.getByTestId("tile").count()).toBeLessThan(150);
 });
