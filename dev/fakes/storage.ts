@@ -3,7 +3,6 @@ import path from "node:path";
 
 import type { KeyValueStorage } from "../../src/device/storage";
 import { encodePathSegment } from "../../src/device/uri";
-import { listFilesRecursively } from "./world/disk";
 import { writeFileAtomically } from "./world/json-file";
 import type { World } from "./world/world";
 
@@ -34,8 +33,8 @@ export function createFakeStorage({ os, disk }: World): KeyValueStorage {
     },
     removeItem: async (key) => disk.deleteEntry(getValuePath(key)),
     listKeys: async () =>
-      listFilesRecursively(directory)
-        .filter((filePath) => filePath.endsWith(VALUE_EXTENSION))
-        .map((filePath) => decodeURIComponent(path.basename(filePath, VALUE_EXTENSION))),
+      (fs.existsSync(directory) ? fs.readdirSync(directory) : [])
+        .filter((filename) => filename.endsWith(VALUE_EXTENSION))
+        .map((filename) => decodeURIComponent(path.basename(filename, VALUE_EXTENSION))),
   };
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 
 import { Icon } from "../../kit/controls/Icon";
@@ -58,6 +58,7 @@ export function CleanerOverview({
   category,
   onChangeCategory,
 }: CleanerOverviewProps): ReactNode {
+  const isNarrow = useWindowDimensions().width < MIN_WIDTHS.tabs;
   const reclaimableBytes = useStore(cleaner.reclaimableBytes);
   const isSimilarIdle = useStore(cleaner.similarScan.job, (job) => job.status === "idle");
 
@@ -82,7 +83,7 @@ export function CleanerOverview({
         options={TABS.map((tab) => ({ ...tab, detail: formatReclaimable(tab.value) }))}
         value={category}
         onChange={onChangeCategory}
-        style={styles.tabs}
+        style={[styles.tabs, isNarrow && styles.narrowTabs]}
       />
     </View>
   );
@@ -104,6 +105,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
   },
   tabs: { flexGrow: 2, flexShrink: 1, flexBasis: MIN_WIDTHS.tabs },
+  narrowTabs: { marginHorizontal: space.xs - space.page },
   trashLink: {
     flexDirection: "row",
     alignItems: "center",

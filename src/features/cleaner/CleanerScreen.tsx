@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useStore } from "zustand";
 
 import type { MediaRef } from "../../device/media";
+import { useKeepAwake } from "../../kit/hooks/use-keep-awake";
 import { useServices } from "../../kit/hooks/use-services";
 import { Banner } from "../../kit/layout/Banner";
 import { Header } from "../../kit/layout/Header";
@@ -26,7 +27,10 @@ export function CleanerScreen(): ReactNode {
   const fileResults = useStore(cleaner.fileScan.results);
   const similarGroups = useStore(cleaner.similarScan.results);
   const isLimited = useStore(services.library.store, (state) => state.access?.level === "limited");
+  const isScanningFiles = useStore(cleaner.fileScan.job, (job) => job.status === "running");
+  const isScanningPhotos = useStore(cleaner.similarScan.job, (job) => job.status === "running");
 
+  useKeepAwake(isScanningFiles || isScanningPhotos);
   useEffect(() => {
     void cleaner.open();
     // Android reports no edits, so only a new listing shows which cached hashes are void.

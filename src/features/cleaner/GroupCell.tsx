@@ -22,21 +22,22 @@ import { isInDeviceAlbum } from "../../lib/library/device-albums";
 import type { Services } from "../../lib/services";
 import { useOpenViewer } from "./use-open-viewer";
 
+const MIN_TWO_DETAILS_WIDTH = 150;
 const SUGGESTION_CAPTIONS = { duplicates: () => "Oldest", similar: () => "Best" };
 
-/** Returns what tells `asset` apart from the rest of its group. */
+/** Returns what tells `asset` apart from the rest of its group, most telling first. */
 function describeMember(
   { library, assetCaches }: Services,
   category: GroupCategory,
   asset: MediaRef,
-): string {
+): string[] {
   if (category === "similar") {
-    return `${formatBytes(assetCaches.sumSizes([asset]))} · ${asset.width}×${asset.height}`;
+    return [formatBytes(assetCaches.sumSizes([asset])), `${asset.width}×${asset.height}`];
   }
   const album = library.store
     .getState()
     .deviceAlbums.find((deviceAlbum) => isInDeviceAlbum(asset, deviceAlbum));
-  return [album?.name, formatDate(asset.creationTime)].filter(Boolean).join(" · ");
+  return [album?.name, formatDate(asset.creationTime)].filter((detail) => detail !== undefined);
 }
 
 interface GroupCellProps {
@@ -60,9 +61,10 @@ export function GroupCell({ category, group, asset, review, width }: GroupCellPr
       !selectedIds.has(asset.id) &&
       group.assets.some(({ id }) => selectedIds.has(id)),
   );
-  const label = isKept ? "Kept" : "Keep this";
   const color = isKept ? "success" : "text";
-  const details = describeMember(services, category, asset);
+  const details = describeMember(services, category, asset)
+    .slice(0, width < MIN_TWO_DETAILS_WIDTH ? 1 : 2)
+    .join(" · ");
 
   return (
     <View style={{ width }}>
@@ -75,7 +77,8 @@ export function GroupCell({ category, group, asset, review, width }: GroupCellPr
         getCaption={asset === group.assets[0] ? SUGGESTION_CAPTIONS[category] : undefined}
       />
       <Touchable
-        aria-label={`${label}, ${details}`}
+        role="radio"
+        aria-checked={isKept}
         accessibilityHint="Selects the rest of the group"
         onPress={() => review.keepOnly(group, asset)}
         style={styles.details}
@@ -87,7 +90,7 @@ export function GroupCell({ category, group, asset, review, width }: GroupCellPr
             color={palette[color]}
           />
           <Text variant="note" color={color} numberOfLines={1} style={styles.label}>
-            {label}
+            {isKept ? "Kept" : "Keep this"}
           </Text>
         </View>
         <Text variant="note" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">

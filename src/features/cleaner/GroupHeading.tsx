@@ -38,7 +38,7 @@ export function GroupHeading({
       </View>
       {mayDiffer && (
         <Text variant="note" color="warning" style={styles.note}>
-          Their motion or edits may differ. View them before you choose.
+          Their motion or edits may differ. View them first.
         </Text>
       )}
     </View>

@@ -31,7 +31,8 @@ export function GroupListButton({ review }: { review: GroupReview }): ReactNode 
 
 /** FlashList holds the first visible key in position. A constant first key keeps the top at the top. */
 function getRowKey(row: GroupRow, index: number): string {
-  return index === 0 ? "first" : row.key;
+  if (index === 0) return "first";
+  return row.type === "heading" ? row.group.key : `${row.group.key}:${row.startIndex}`;
 }
 
 function getRowType(row: GroupRow): string {
@@ -55,10 +56,11 @@ export function GroupList({ category, groups, review }: GroupListProps): ReactNo
   const renderRow = useCallback(
     ({ item: row }: ListRenderItemInfo<GroupRow>) => {
       if (row.type === "heading") return <GroupHeading category={category} group={row.group} />;
+      const assets = row.group.assets.slice(row.startIndex, row.startIndex + row.columnCount);
       return (
         <View style={styles.cells}>
           {/* Keyed by column, so that a recycled row reuses its native image views. */}
-          {row.assets.map((asset, column) => (
+          {assets.map((asset, column) => (
             <GroupCell
               key={column}
               category={category}

@@ -40,17 +40,27 @@ export interface Cleaner {
 
 export function createCleaner(core: CoreServices): Cleaner {
   const locatedAssets = new WeakSet<MediaRef>();
+  let latestCollection: Promise<unknown> = Promise.resolve();
+
+  /** Concurrent collections would double each time slice and delay the first results. */
+  function enqueueCollection<Results>(collectResults: () => Promise<Results>): Promise<Results> {
+    const collection = latestCollection.then(collectResults, collectResults);
+    latestCollection = collection;
+    return collection;
+  }
+
   const fileScan = createScan<FileResults>(core, {
     storageKey: "file-scan",
     isAutomatic: true,
     fillCaches: (assets, context) => scanFiles(core, assets, { ...context, locatedAssets }),
-    collectResults: (assets, previous) => collectFileResults(core, assets, previous),
+    collectResults: (assets, previous) =>
+      enqueueCollection(() => collectFileResults(core, assets, previous)),
   });
   const similarScan = createScan<readonly AssetGroup[]>(core, {
     storageKey: "similar-scan",
     isAutomatic: false,
     fillCaches: (assets, context) => scanPhotos(core, assets, context),
-    collectResults: (assets) => collectSimilarGroups(core, assets),
+    collectResults: (assets) => enqueueCollection(() => collectSimilarGroups(core, assets)),
   });
   const scans = [fileScan, similarScan];
   const { os } = core.device.system;
@@ -61,6 +71,7 @@ export function createCleaner(core: CoreServices): Cleaner {
   let unsubscribe: Unsubscribe | undefined;
 
   const refreshTotals = coalesceRuns(async () => {
+    await core.device.system.yieldToEventLoop();
     const fileResults = fileScan.results.getState();
     const similarGroups = similarScan.results.getState() ?? [];
     if (!fileResults) return;

@@ -9,7 +9,6 @@ import type { Persisted, PersistenceDependencies } from "../storage/persisted-va
 export type KeptIds = ReadonlyMap<string, string | null>;
 
 export interface KeptCopies extends Persisted<KeptIds>, AssetTable {
-  /** Adds `keptIds`. A stored row whose kept copy is now trashed follows it to the new one. */
   recordCopies: (keptIds: KeptIds) => void;
 }
 
@@ -25,14 +24,7 @@ export function createKeptCopies(dependencies: PersistenceDependencies): KeptCop
 
   return {
     ...persisted,
-    recordCopies(keptIds) {
-      const merged = new Map(keptIds);
-      store.getState().forEach((keptId, duplicateId) => {
-        const successorId = keptId === null ? null : keptIds.get(keptId);
-        if (!merged.has(duplicateId)) merged.set(duplicateId, successorId ?? keptId);
-      });
-      setValue(merged);
-    },
+    recordCopies: (keptIds) => setValue(new Map([...store.getState(), ...keptIds])),
     listAssetIds: () => store.getState().keys(),
     eraseRows: (assetIds) => setValue(omitKeys(store.getState(), assetIds)),
   };

@@ -87,7 +87,10 @@ export function createScan<Results>(
 
   const refreshResults = coalesceRuns(async () => {
     const startTime = system.getMonotonicTime();
-    results.setState(await collectResults(assetLists.getVisibleAssets(), results.getState()), true);
+    const latestResults = await collectResults(assetLists.getVisibleAssets(), results.getState());
+    // Subscribers lay out every group, which takes a time slice of its own.
+    await system.yieldToEventLoop();
+    results.setState(latestResults, true);
     const endTime = system.getMonotonicTime();
     nextCollectionTime = endTime + READ_TO_COLLECT_RATIO * (endTime - startTime);
   });

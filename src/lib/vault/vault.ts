@@ -68,7 +68,6 @@ export function createVault(core: CoreServices): Vault {
   const flags = createVaultFlags(core);
   const pendingHides = createPendingHides(core, directory);
   const keyManager = createKeyManager(core, directory, flags);
-
   const dependencies = { ...core, directory, pendingHides, createKey };
   const getDelayMs = (): number => settings.store.getState().autoLockSec * 1000;
   const autoLock = watchAutoLock(device.system, getDelayMs, lock);
