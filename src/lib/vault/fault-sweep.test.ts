@@ -16,6 +16,7 @@ import {
   listVaultItems,
   unlockVault,
 } from "../../../test/test-vault";
+import { createCoreServices } from "../core-services";
 import { CHUNK_BYTES } from "../files/file-io";
 import type { Services } from "../services";
 import { requestHide } from "./hide/request-hide";
@@ -37,6 +38,14 @@ async function verifyAppFiles({ app, controls }: RunningApp): Promise<string[]> 
   const vaultHashes = await hashVaultContents(app);
   expect(listVaultFiles(controls)).toHaveLength(vaultHashes.length);
   return vaultHashes;
+}
+
+/** Ignores values that are only in the running app's memory. */
+async function loadStoredState({ device }: Services) {
+  const core = createCoreServices(device);
+  await core.loadValues();
+  await core.library.refreshAssets();
+  return core;
 }
 
 async function prepareUnlockedVault({ app }: RunningApp) {
@@ -97,7 +106,7 @@ describe.each(CASES)(
         prepare: prepareUnlockedVault,
         operate: ({ app }) => requestUnhide(app, getListedItems(app)),
         async verify(running) {
-          const { albumItems, favorites, library } = running.app;
+          const { albumItems, favorites, library } = await loadStoredState(running.app);
           const vaultHashes = await verifyAppFiles(running);
           for (const { details } of entries) {
             if (vaultHashes.includes(details.sha256)) continue;
