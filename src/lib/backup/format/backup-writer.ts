@@ -1,12 +1,10 @@
 import { GCM_IV_BYTES } from "../../../device/crypto";
-import { createBase64Encoder, getDecodedBytes, TEXT_CHUNK_LENGTH } from "./base64-stream";
+import { createBase64Encoder } from "./base64-stream";
 import { deriveBackupKey, HEADER_CONSTANTS, SALT_BYTES } from "./header";
 import type { Codecs } from "./header";
 import { encryptMeta } from "./item-meta";
 import type { ItemMeta } from "./item-meta";
 import type { ChunkHandler } from "./item-reader";
-
-const ENCODING_CHUNK_BYTES = getDecodedBytes(TEXT_CHUNK_LENGTH);
 
 export interface BackupEntry {
   /** Called when the entry is written, so that only one thumbnail is in memory at a time. */
@@ -40,10 +38,7 @@ export async function writeBackup(
     const encryptor = await codecs.crypto.createEncryptor({ key, iv });
     const encoder = createBase64Encoder(codecs.encoding);
     await entry.streamContent(async (chunk) => {
-      for (let start = 0; start < chunk.length; start += ENCODING_CHUNK_BYTES) {
-        const plaintext = chunk.subarray(start, start + ENCODING_CHUNK_BYTES);
-        await writeText(encoder.update(await encryptor.update(plaintext)));
-      }
+      for (const text of encoder.update(await encryptor.update(chunk))) await writeText(text);
     });
     await writeText(`${encoder.final()}","tag":"${encodeBase64(await encryptor.final())}"}`);
   }

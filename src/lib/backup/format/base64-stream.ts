@@ -32,16 +32,26 @@ export function decodeBase64(encoding: Encoding, text: string): Uint8Array {
 
 /** Encodes chunks of any length. Bytes that do not fill a group wait for the next chunk. */
 export function createBase64Encoder(encoding: Encoding): {
-  update: (bytes: Uint8Array) => string;
+  update: (bytes: Uint8Array) => string[];
   final: () => string;
 } {
-  let pendingBytes = new Uint8Array(0);
+  const maxByteCount = getDecodedBytes(TEXT_CHUNK_LENGTH);
+  let pendingBytes: Uint8Array = new Uint8Array(0);
   return {
     update(chunk) {
-      const bytes = concatBytes(pendingBytes, chunk);
-      const end = bytes.length - (bytes.length % GROUP_BYTES);
-      pendingBytes = bytes.slice(end);
-      return encoding.encodeBase64(bytes.subarray(0, end));
+      // The first group is encoded on its own, so that the rest of the chunk is not copied.
+      const restStart = GROUP_BYTES - pendingBytes.length;
+      pendingBytes = concatBytes(pendingBytes, chunk.subarray(0, restStart));
+      if (pendingBytes.length < GROUP_BYTES) return [];
+
+      const texts = [encoding.encodeBase64(pendingBytes)];
+      const restEnd = chunk.length - ((chunk.length - restStart) % GROUP_BYTES);
+      for (let start = restStart; start < restEnd; start += maxByteCount) {
+        const end = Math.min(start + maxByteCount, restEnd);
+        texts.push(encoding.encodeBase64(chunk.subarray(start, end)));
+      }
+      pendingBytes = chunk.slice(restEnd);
+      return texts;
     },
     final: () => encoding.encodeBase64(pendingBytes),
   };

@@ -128,7 +128,11 @@ export class JsonScanner {
     while (this.buffer.length - this.index < length) {
       const text = await this.readText();
       if (text === "") return false;
-      const droppedLength = Math.max(0, this.index - LOOKBEHIND_LENGTH);
+      // Consumed text without a quote holds no key, and dropping it avoids copying `text`.
+      const lookbehindIndex = Math.max(0, this.index - LOOKBEHIND_LENGTH);
+      const droppedLength = this.buffer.includes('"', lookbehindIndex)
+        ? lookbehindIndex
+        : this.index;
       this.buffer = this.buffer.slice(droppedLength) + text;
       this.index -= droppedLength;
       this.searchIndex = Math.max(0, this.searchIndex - droppedLength);
