@@ -155,6 +155,16 @@ test("hiding after a lost key needs consent to a new key", async () => {
   expect(listKeyEntries(running.phone)).toEqual([]);
 });
 
+test("a new key's missing biometric entry is not reported as changed biometrics", async () => {
+  const running = await createFilledVault("android");
+  deleteKeyEntries(running.phone);
+  await hidePhotos(running, [{}]);
+
+  await unlockVault(running.app);
+
+  expect(running.dialogs.shown.map(({ title }) => title)).toEqual(["Vault key unavailable"]);
+});
+
 test("removing the files of a lost key keeps the items under the new key", async () => {
   const running = await createFilledVault("android");
   deleteKeyEntries(running.phone);

@@ -91,6 +91,7 @@ export function createKeyManager(
   }
 
   function createKey(): Promise<VaultKey> {
+    flags.setFlag("hasBiometricEntry", false);
     // The biometric write fails on a phone without biometrics. A later unlock adds the entry.
     return storeNewKey((key) =>
       Promise.allSettled(promptsOnBiometricWrite ? [] : [writeBiometricEntry(key)]),
