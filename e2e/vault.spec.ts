@@ -4,9 +4,9 @@ import path from "node:path";
 import type { Page } from "@playwright/test";
 
 import type { Phone } from "./support/phone";
-import { getButton } from "./support/steps";
+import { getButton, selectTiles } from "./support/steps";
 import { expect, test } from "./support/test";
-import { hideTiles, openVault, selectTiles, startHide } from "./support/vault";
+import { hideTiles, openVault, startHide } from "./support/vault";
 import { getCurrentItem, SAMPLE_VIDEO_PATH } from "./support/viewer";
 
 /** Launches the app, hides "secret.jpg" and leaves "public.jpg" in the library. */
@@ -199,7 +199,7 @@ test("Delete removes the selected item after a confirmation", async ({ page, pho
   await phone.launch();
   await hideTiles(page, phone, ["kept.jpg", "deleted.jpg"]);
   await openVault(page, phone);
-  await selectTiles(phone, ["deleted.jpg"]);
+  await selectTiles(phone, "deleted.jpg");
 
   await getButton(page, "Delete").tap();
   await page.getByRole("dialog").getByRole("button", { name: "Delete" }).tap();

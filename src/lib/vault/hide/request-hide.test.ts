@@ -14,6 +14,7 @@ import {
   listVaultItems,
   unlockVault,
 } from "../../../../test/test-vault";
+import { DELETE_BATCH_SIZE } from "../../library/delete-assets";
 import type { Services } from "../../services";
 import { requestHide } from "./request-hide";
 
@@ -194,6 +195,19 @@ test("hiding a shared photo deletes the copy that was staged for the share sheet
   await requestHide(running.app, assets);
 
   expect(listLeftoverFiles(running.controls)).toEqual([]);
+});
+
+test("refusing the prompt of a later batch keeps the earlier batch hidden", async () => {
+  const { app, controls } = await createVaultApp();
+  app.device.thumbnails.loadThumbnail = () => Promise.reject(new Error("Skipped for speed"));
+  const assets = await controls.addAssets(DELETE_BATCH_SIZE + 1);
+  controls.answerNextPrompt("delete", "Delete");
+  controls.answerNextPrompt("delete", "Cancel");
+
+  await requestHide(app, assets);
+
+  expect(controls.listAssets()).toEqual(assets.slice(DELETE_BATCH_SIZE));
+  expect(await listVaultItems(app)).toHaveLength(DELETE_BATCH_SIZE);
 });
 
 test("a second request during a hide adds no second copy", async () => {
