@@ -7,7 +7,7 @@ import { BUFFERED_FIELD_KEYS, ItemReader } from "./item-reader";
 import type { ContentStream } from "./item-reader";
 import { JsonScanner } from "./json-scanner";
 
-export interface BackupHandlers {
+interface BackupHandlers {
   /**
    * Called for each item whose `meta` decrypts. It must call `streamContent` once and pass on its
    * rejection, after discarding the chunks. Any other rejection stops the reading.
