@@ -24,7 +24,10 @@ interface NodeCryptoModule {
     key: Uint8Array,
     iv: Uint8Array,
   ): CipherStream & { setAuthTag(tag: Uint8Array): unknown };
-  createHash(algorithm: "sha256"): { update(data: Uint8Array): unknown; digest(encoding: "hex"): string };
+  createHash(algorithm: "sha256"): {
+    update(data: Uint8Array): unknown;
+    digest(encoding: "hex"): string;
+  };
   pbkdf2(
     password: Uint8Array,
     salt: Uint8Array,

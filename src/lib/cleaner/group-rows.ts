@@ -1,4 +1,3 @@
-import type { MediaRef } from "../../device/media";
 import { getTileAspectRatio, TILE_GAP } from "../grid/grid-layout";
 import type { AssetGroup } from "./asset-groups";
 
