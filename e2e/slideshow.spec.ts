@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Page, Route } from "@playwright/test";
 
 import type { Phone } from "./support/phone";
 import { getButton } from "./support/steps";
@@ -82,6 +82,20 @@ test("a tap pauses until Play is pressed", async ({ page, phone }) => {
   await expect(getCurrentItem(page, "a.jpg")).toBeVisible();
 
   await getButton(page, "Play").tap();
+  await expect(getCurrentItem(page, "b.jpg")).toBeVisible();
+});
+
+test("a slide stays until the next picture has loaded", async ({ page, phone }) => {
+  await page.clock.install();
+  await prepareSlideshow(page, phone, PHOTOS);
+  const heldRoutes: Route[] = [];
+  await page.route("**/*", (route) => heldRoutes.push(route));
+  await startSlideshow(page);
+
+  await page.clock.runFor(5000);
+  await expect(getCurrentItem(page, "a.jpg")).toBeVisible();
+  for (const route of heldRoutes) await route.continue();
+
   await expect(getCurrentItem(page, "b.jpg")).toBeVisible();
 });
 

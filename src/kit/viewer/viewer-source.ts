@@ -7,7 +7,7 @@ import { useAssetThumbnailSource } from "../grid/thumbnail-source";
 import type { ThumbnailSource } from "../grid/thumbnail-source";
 import { useServices } from "../hooks/use-services";
 
-export interface OpenedVideo {
+interface OpenedVideo {
   uri: string;
   /** Called once, when the video is no longer the current item. Must not reject. */
   release?: () => unknown;
