@@ -1,15 +1,9 @@
-import { createHash } from "node:crypto";
-
 import { createSolidImage, decodePixels, getColorDistance, getPixel } from "../test/pixels";
 import { EditorPage, QUADRANT_COLORS } from "./support/editor-page";
 import { expect, test } from "./support/test";
 
 const { topLeft, topRight, bottomLeft, bottomRight } = QUADRANT_COLORS;
 const COLOR_TOLERANCE = 5;
-
-function computeHash(bytes: Buffer) {
-  return createHash("sha256").update(bytes).digest("hex");
-}
 
 /** `x` and `y` are fractions of the image's size. */
 async function readColor(file: Buffer, x: number, y: number) {
@@ -43,7 +37,7 @@ test("acceptance 7: an edit is saved as a copy and the original is unchanged", a
   phone,
 }) => {
   const editor = await EditorPage.open(page, phone);
-  const originalHash = computeHash(phone.controls.readAssetBytes(editor.asset.id));
+  const originalBytes = phone.controls.readAssetBytes(editor.asset.id);
 
   await editor.tapButton("Rotate");
   await editor.selectTab("Adjust");
@@ -55,7 +49,7 @@ test("acceptance 7: an edit is saved as a copy and the original is unchanged", a
   expect(copy).toMatchObject({ width: 480, height: 640 });
   // Brightness +40 maps the bottom left quadrant's 60 to 81, and its 160 to 196.
   await expectColor(() => copy.bytes, 0.25, 0.25, [81, 81, 196]);
-  expect(computeHash(phone.controls.readAssetBytes(editor.asset.id))).toBe(originalHash);
+  expect(phone.controls.readAssetBytes(editor.asset.id)).toEqual(originalBytes);
 });
 
 test("dragging a corner and then the frame crops to that part", async ({ page, phone }) => {

@@ -16,6 +16,7 @@ import { getVisibleRecord } from "./library/access";
 import { isInCloud } from "./library/asset-files";
 import { readMediaMetadata } from "./library/metadata";
 import { type Bitmap, openBitmap, renderBitmap } from "./pictures/bitmap";
+import { decodeBmp, isBmp } from "./pictures/bmp";
 import { generateImage } from "./pictures/generate-image";
 import { embedProfile, readRgbProfile } from "./pictures/icc-profile";
 import { convertToJpeg, needsConversion, openImage } from "./pictures/open-image";
@@ -58,9 +59,10 @@ function applyOperation(pipeline: Sharp, operation: ImageOperation): Sharp {
 
 function encodeBitmap(bitmap: Bitmap, { format, quality }: ImageSaveOptions): Promise<Buffer> {
   if (format === "png") return openBitmap(bitmap).png().toBuffer();
+  // With `optimizeCoding`, sharp's mozjpeg buffers 6 bytes per pixel, which would distort benchmarks.
   return openBitmap(bitmap)
     .flatten({ background: "black" })
-    .jpeg({ quality: Math.max(1, Math.round(quality * 100)) })
+    .jpeg({ quality: Math.max(1, Math.round(quality * 100)), optimizeCoding: false })
     .toBuffer();
 }
 
@@ -118,6 +120,7 @@ export function createFakeImaging(world: World): Imaging {
   return {
     loadImage: async (uri) => {
       const bytes = await readImageUri(world, uri);
+      if (isBmp(bytes)) return createImageHandle(disk, decodeBmp(bytes));
       const iccProfile = await readRgbProfile(bytes);
       const image = await openImage(bytes, { ignoreIcc: iccProfile !== undefined });
       return createImageHandle(disk, await renderBitmap(image), iccProfile);

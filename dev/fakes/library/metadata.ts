@@ -5,7 +5,7 @@ import ExifReader from "exifreader";
 import sharp from "sharp";
 
 import type { MediaType } from "../../../src/device/media";
-import { openBmp } from "../pictures/bmp";
+import { decodeBmp } from "../pictures/bmp";
 import { readMovieHeader } from "./movie-header";
 
 export interface MediaMetadata {
@@ -48,7 +48,7 @@ function readExifTime(exifBlock: Buffer): number | null {
 
 async function readPhotoMetadata(filePath: string): Promise<MediaMetadata> {
   if (/\.bmp$/i.test(filePath)) {
-    const { width, height } = await openBmp(fs.readFileSync(filePath)).metadata();
+    const { width, height } = decodeBmp(fs.readFileSync(filePath));
     return { mediaType: "photo", width, height, duration: 0, captureTime: null };
   }
   const image = sharp(filePath, { failOn: "none", limitInputPixels: false });

@@ -6,10 +6,18 @@ export interface Bitmap {
   width: number;
   height: number;
   channels: 1 | 2 | 3 | 4;
+  /** Blue comes first, as in a BMP file. */
+  isBgr?: boolean;
 }
 
-export function openBitmap({ pixels, width, height, channels }: Bitmap): Sharp {
-  return sharp(pixels, { raw: { width, height, channels }, limitInputPixels: false });
+export function openBitmap({ pixels, width, height, channels, isBgr }: Bitmap): Sharp {
+  const image = sharp(pixels, { raw: { width, height, channels }, limitInputPixels: false });
+  if (!isBgr) return image;
+  return image.recomb([
+    [0, 0, 1],
+    [0, 1, 0],
+    [1, 0, 0],
+  ]);
 }
 
 export async function renderBitmap(pipeline: Sharp): Promise<Bitmap> {

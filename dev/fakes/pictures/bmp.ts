@@ -1,6 +1,4 @@
-import type { Sharp } from "sharp";
-
-import { openBitmap } from "./bitmap";
+import type { Bitmap } from "./bitmap";
 
 const BI_RGB = 0;
 const BI_BITFIELDS = 3;
@@ -12,10 +10,10 @@ export function isBmp(bytes: Buffer): boolean {
 }
 
 /**
- * Opens an uncompressed BGR or BGRA file, which phones read and sharp does not. As on a phone, no
- * JavaScript runs per pixel, which would distort the benchmarks.
+ * Decodes an uncompressed BGR or BGRA file, which phones read and sharp does not. For the editor's
+ * files it runs no JavaScript per pixel and holds one bitmap, as a phone's decoder does.
  */
-export function openBmp(bytes: Buffer): Sharp {
+export function decodeBmp(bytes: Buffer): Bitmap {
   const pixelOffset = bytes.readUInt32LE(10);
   const width = bytes.readInt32LE(18);
   const isTopDown = bytes.readInt32LE(22) < 0;
@@ -35,12 +33,10 @@ export function openBmp(bytes: Buffer): Sharp {
     const start = pixelOffset + (isTopDown ? row : height - 1 - row) * rowBytes;
     return bytes.subarray(start, start + width * channels);
   });
-  const isContiguous = isTopDown && rowBytes === width * channels;
-  const pixels = isContiguous ? bytes.subarray(pixelOffset) : Buffer.concat(rows);
-  const image = openBitmap({ pixels, width, height, channels }).recomb([
-    [0, 0, 1],
-    [0, 1, 0],
-    [1, 0, 0],
-  ]);
-  return hasAlpha ? image : image.removeAlpha();
+  const isPackedBgr = isTopDown && rowBytes === width * 3;
+  const pixels = isPackedBgr ? bytes.subarray(pixelOffset) : Buffer.concat(rows);
+  if (channels === 4 && !hasAlpha) {
+    for (let index = 3; index < pixels.length; index += 4) pixels[index] = 255;
+  }
+  return { pixels, width, height, channels, isBgr: true };
 }

@@ -2,8 +2,6 @@ import { crc32, deflateSync } from "node:zlib";
 
 import sharp from "sharp";
 
-import { isBmp } from "./bmp";
-
 const JPEG_SIGNATURE_BYTES = 2;
 /** The signature and the IHDR chunk. */
 const PNG_HEADER_BYTES = 33;
@@ -11,7 +9,6 @@ const MAX_PROFILE_BYTES = 65_000;
 
 /** A phone's decoder keeps an RGB profile with the pixels, and converts any other to sRGB. */
 export async function readRgbProfile(bytes: Buffer): Promise<Buffer | undefined> {
-  if (isBmp(bytes)) return undefined;
   const { icc } = await sharp(bytes).metadata();
   const isKept = icc?.toString("latin1", 16, 20) === "RGB " && icc.length <= MAX_PROFILE_BYTES;
   return isKept ? icc : undefined;

@@ -1,7 +1,7 @@
 import sharp, { type Sharp, type SharpOptions } from "sharp";
 
 import { openBitmap } from "./bitmap";
-import { isBmp, openBmp } from "./bmp";
+import { decodeBmp, isBmp } from "./bmp";
 
 function isHeic(bytes: Buffer): boolean {
   return /^ftyp(hei[cx]|hev[cx]|m[is]f1)/.test(bytes.toString("latin1", 4, 12));
@@ -13,7 +13,7 @@ function isTiff(bytes: Buffer): boolean {
 
 /** Returns an upright pipeline. An empty or truncated file fails here or when it is rendered. */
 export async function openImage(bytes: Buffer, options?: SharpOptions): Promise<Sharp> {
-  if (isBmp(bytes)) return openBmp(bytes);
+  if (isBmp(bytes)) return openBitmap(decodeBmp(bytes));
   if (!isHeic(bytes)) return sharp(bytes, { failOn: "truncated", autoOrient: true, ...options });
   // Imported on demand: it compiles WebAssembly, which `node --jitless` lacks.
   const { default: decodeHeic } = await import("heic-decode");

@@ -13,7 +13,7 @@ import type { SourcePhoto } from "../source-photo";
 /** About the area of a photo on a phone's screen. */
 const SCREEN_PIXEL_COUNT = 1_200_000;
 /** Small enough to follow a moving slider without a JIT. */
-const DRAFT_PIXEL_COUNT = 80_000;
+const DRAFT_PIXEL_COUNT = 64_000;
 
 /** A picture of `region` of the upright source photo. Views apply the orientation. */
 export interface PreviewFrame {

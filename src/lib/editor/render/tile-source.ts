@@ -22,7 +22,7 @@ export interface TileSource extends Size {
 /** Tiles start on JPEG block boundaries, so that their edges add no error of their own. */
 const BLOCK_LENGTH = 16;
 /** Decoding one tile is the longest step of a render. */
-const MAX_TILE_PIXELS = 1536 * BLOCK_LENGTH;
+const MAX_TILE_PIXELS = 1024 * BLOCK_LENGTH;
 const TILE_QUALITY = 0.98;
 /** Native threads cut and encode this many tiles ahead of the one that is being decoded. */
 const PREFETCH_COUNT = 3;
