@@ -11,6 +11,9 @@ import { createPhotoClusters } from "./photo-clusters";
 import type { PhotoClusters } from "./photo-clusters";
 import { readLuminance } from "./read-luminance";
 
+/** A work directory postpones the vault's sweeps of temporary files, so each covers one batch. */
+const BATCH_SIZE = 50;
+
 /** Includes trashed photos, so that a restored one is grouped with those scanned meanwhile. */
 async function restoreClusters({
   device,
@@ -32,12 +35,11 @@ async function readLocalLuminance(
   core: CoreServices,
   photo: MediaRef,
 ): Promise<Float32Array | null> {
-  const { device, library, temporaryFiles } = core;
+  const { device, library } = core;
   // Only a local file has a size, so loading the thumbnail cannot start an iCloud download.
   if ((await measureAssetSize(core, photo)) === 0) return null;
   try {
-    // One work directory for the whole scan would postpone the vault's sweeps until its end.
-    return await temporaryFiles.runInWorkDirectory(() => readLuminance(device, photo));
+    return await readLuminance(device, photo);
   } catch {
     await assertFreeSpace(device.files, 0);
     return null;
@@ -64,6 +66,12 @@ export async function scanPhotos(
     assets,
     (asset) => asset.mediaType === "photo" && !isScreenshot(asset),
   );
+  const pendingPhotos = await filterInSlices(
+    system,
+    photos,
+    (photo) => !fingerprints.getValue(photo) && !skippedAssets.has(photo),
+  );
+  let processed = photos.length - pendingPhotos.length;
   let clusters: PhotoClusters | undefined;
 
   async function cacheFingerprint(asset: MediaRef, luminance: Float32Array): Promise<void> {
@@ -75,16 +83,17 @@ export async function scanPhotos(
     fingerprints.setValue(asset, row);
   }
 
-  async function scanPhoto(photo: MediaRef, index: number): Promise<void> {
+  async function scanPhoto(photo: MediaRef): Promise<void> {
     const luminance = await readLocalLuminance(core, photo);
     if (luminance) await cacheFingerprint(photo, luminance);
     else skippedAssets.add(photo);
-    await reportProgress({ phase: "comparing", processed: index + 1, total: photos.length });
+    processed += 1;
+    await reportProgress({ phase: "comparing", processed, total: photos.length });
   }
 
-  await visitInSlices(system, photos, (photo, index) => {
-    const isKnown = fingerprints.getValue(photo) !== undefined;
-    return isKnown || skippedAssets.has(photo) ? undefined : scanPhoto(photo, index);
-  });
+  for (let index = 0; index < pendingPhotos.length; index += BATCH_SIZE) {
+    const batch = pendingPhotos.slice(index, index + BATCH_SIZE);
+    await core.temporaryFiles.runInWorkDirectory(() => visitInSlices(system, batch, scanPhoto));
+  }
   return photos;
 }
