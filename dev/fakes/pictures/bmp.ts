@@ -36,7 +36,8 @@ export function decodeBmp(bytes: Buffer): Bitmap {
   const isPackedBgr = isTopDown && rowBytes === width * 3;
   const pixels = isPackedBgr ? bytes.subarray(pixelOffset) : Buffer.concat(rows);
   if (channels === 4 && !hasAlpha) {
-    for (let index = 3; index < pixels.length; index += 4) pixels[index] = 255;
+    const colorSamples = pixels.filter((_, index) => index % 4 !== 3);
+    return { pixels: colorSamples, width, height, channels: 3, isBgr: true };
   }
   return { pixels, width, height, channels, isBgr: true };
 }
