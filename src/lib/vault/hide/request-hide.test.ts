@@ -294,6 +294,21 @@ test("an item that is only in iCloud stays in the library and is not downloaded"
   expect(await listVaultItems(running.app)).toMatchObject([{ filename: "local.jpg" }]);
 });
 
+test("an edited photo that iOS exports as a JPEG gets that extension", async () => {
+  const running = await createVaultApp({ os: "ios" });
+  const { files, media } = running.app.device;
+  const { exportAsset } = media;
+  media.exportAsset = async (asset, directoryUri) => {
+    const jpegUri = `${directoryUri}/IMG_1.JPG`;
+    await files.moveFile(await exportAsset(asset, directoryUri), jpegUri);
+    return jpegUri;
+  };
+
+  await hidePhotos(running, [{ filename: "IMG_1.HEIC" }]);
+
+  expect(await listVaultItems(running.app)).toMatchObject([{ filename: "IMG_1.JPG" }]);
+});
+
 test("without a system delete prompt, refusing the app's own changes nothing", async () => {
   const running = await createVaultApp();
   running.controls.setDeletePrompt(false);
