@@ -6,7 +6,7 @@ import type { AssetInput } from "../dev/fakes/library/stored-assets";
 import type { PendingDialog } from "../src/lib/feedback/dialogs";
 import type { Services } from "../src/lib/services";
 import { requestHide } from "../src/lib/vault/hide/request-hide";
-import type { UnlockMethod } from "../src/lib/vault/key-manager";
+import type { UnlockMethod } from "../src/lib/vault/keys/key-manager";
 import type { RunningApp } from "./fault-sweep";
 import { startTestApp } from "./test-app";
 import { createTestPhone, type TestPhone, type TestPhoneOptions } from "./test-phone";

@@ -1,10 +1,10 @@
 import type { Device } from "../device/device";
 import { createSharedSwitch } from "./async/shared-switch";
 import type { SharedSwitch } from "./async/shared-switch";
-import { createAssetCaches } from "./cleaner/asset-caches";
-import type { AssetCaches } from "./cleaner/asset-caches";
-import { createKeptCopies } from "./cleaner/kept-copies";
-import type { KeptCopies } from "./cleaner/kept-copies";
+import { createAssetCaches } from "./cleaner/cache/asset-caches";
+import type { AssetCaches } from "./cleaner/cache/asset-caches";
+import { createKeptCopies } from "./cleaner/review/kept-copies";
+import type { KeptCopies } from "./cleaner/review/kept-copies";
 import { createDialogs } from "./feedback/dialogs";
 import type { Dialogs } from "./feedback/dialogs";
 import { createStatus } from "./feedback/status";

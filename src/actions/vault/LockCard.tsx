@@ -12,7 +12,7 @@ import { useServices } from "../../kit/hooks/use-services";
 import { ScrollContent } from "../../kit/layout/ScrollContent";
 import { radius, size, space } from "../../kit/theme/metrics";
 import { createThemedStyles } from "../../kit/theme/themed-styles";
-import type { UnlockMethod } from "../../lib/vault/key-manager";
+import type { UnlockMethod } from "../../lib/vault/keys/key-manager";
 import { describeUnlockError } from "../../lib/vault/vault-errors";
 
 const LOCKED_TEXT = {

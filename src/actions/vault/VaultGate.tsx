@@ -5,7 +5,7 @@ import { useStore } from "zustand";
 import { useServices } from "../../kit/hooks/use-services";
 import { Header } from "../../kit/layout/Header";
 import { Screen } from "../../kit/layout/Screen";
-import type { VaultSession } from "../../lib/vault/vault-session";
+import type { VaultSession } from "../../lib/vault/session/vault-session";
 import { LockCard } from "./LockCard";
 
 interface VaultGateProps {

@@ -7,7 +7,7 @@ import { useServices } from "../../kit/hooks/use-services";
 import { EmptyState } from "../../kit/layout/EmptyState";
 import { Header } from "../../kit/layout/Header";
 import { Screen } from "../../kit/layout/Screen";
-import type { VaultSession } from "../../lib/vault/vault-session";
+import type { VaultSession } from "../../lib/vault/session/vault-session";
 import { ExportForm } from "./ExportForm";
 import { DoneStep, NextPartStep, SaveStep } from "./ExportSteps";
 import { useLeaveGuard } from "./use-leave-guard";

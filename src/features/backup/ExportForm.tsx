@@ -9,7 +9,7 @@ import { useServices } from "../../kit/hooks/use-services";
 import { MIN_PASSWORD_LENGTH, validateNewPassword } from "../../lib/backup/backup-password";
 import { estimateBackupBytes } from "../../lib/backup/backup-plan";
 import { formatBytes, formatCount } from "../../lib/format/quantities";
-import type { VaultItem } from "../../lib/vault/vault-items";
+import type { VaultItem } from "../../lib/vault/session/vault-items";
 import { BackupPage } from "./BackupPage";
 import { PasswordField } from "./PasswordField";
 

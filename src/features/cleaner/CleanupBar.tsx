@@ -9,7 +9,7 @@ import { useServices } from "../../kit/hooks/use-services";
 import { size, space } from "../../kit/theme/metrics";
 import { createThemedStyles } from "../../kit/theme/themed-styles";
 import type { AssetGroup } from "../../lib/cleaner/asset-groups";
-import { getWholeGroupWarning } from "../../lib/cleaner/cleanup";
+import { getWholeGroupWarning } from "../../lib/cleaner/review/cleanup";
 import { formatBytes, formatCount } from "../../lib/format/quantities";
 import type { Selection } from "../../lib/grid/selection";
 

@@ -5,7 +5,7 @@ import { Button } from "../../kit/controls/Button";
 import { GridPlaceholder } from "../../kit/grid/GridPlaceholder";
 import { EmptyState } from "../../kit/layout/EmptyState";
 import type { CleanerCategory } from "../../lib/cleaner/reclaimable-bytes";
-import type { Scan } from "../../lib/cleaner/scan";
+import type { Scan } from "../../lib/cleaner/scan/scan";
 
 const CATEGORY_TEXTS = {
   duplicates: {

@@ -6,8 +6,8 @@ import { Text } from "../../kit/controls/Text";
 import { useServices } from "../../kit/hooks/use-services";
 import { space } from "../../kit/theme/metrics";
 import type { AssetGroup } from "../../lib/cleaner/asset-groups";
-import { isFullyCompared } from "../../lib/cleaner/file-results";
 import type { GroupCategory } from "../../lib/cleaner/reclaimable-bytes";
+import { isFullyCompared } from "../../lib/cleaner/scan/file-results";
 import { formatBytes, formatNumber } from "../../lib/format/quantities";
 import { useOpenViewer } from "./use-open-viewer";
 

@@ -7,8 +7,8 @@ import { ProgressBar } from "../../kit/controls/ProgressBar";
 import { useServices } from "../../kit/hooks/use-services";
 import { SummaryBar } from "../../kit/layout/SummaryBar";
 import { space } from "../../kit/theme/metrics";
-import type { Scan } from "../../lib/cleaner/scan";
-import { describeScanJob } from "../../lib/cleaner/scan-job";
+import type { Scan } from "../../lib/cleaner/scan/scan";
+import { describeScanJob } from "../../lib/cleaner/scan/scan-job";
 
 const BUTTON_LABELS = {
   running: "Pause",

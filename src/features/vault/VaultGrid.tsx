@@ -7,8 +7,8 @@ import { MediaGrid } from "../../kit/grid/MediaGrid";
 import { EmptyState } from "../../kit/layout/EmptyState";
 import { useAppNavigation } from "../../kit/routes";
 import type { Selection } from "../../lib/grid/selection";
-import type { VaultItem } from "../../lib/vault/vault-items";
-import type { VaultSession } from "../../lib/vault/vault-session";
+import type { VaultItem } from "../../lib/vault/session/vault-items";
+import type { VaultSession } from "../../lib/vault/session/vault-session";
 import { ImportBackupButton } from "./ImportBackupButton";
 import { createVaultSource } from "./vault-source";
 

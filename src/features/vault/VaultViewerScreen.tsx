@@ -7,7 +7,7 @@ import { useServices } from "../../kit/hooks/use-services";
 import type { ScreenProps } from "../../kit/routes";
 import { MediaViewer } from "../../kit/viewer/MediaViewer";
 import { useViewerPosition } from "../../kit/viewer/use-viewer-position";
-import type { VaultSession } from "../../lib/vault/vault-session";
+import type { VaultSession } from "../../lib/vault/session/vault-session";
 import { useVaultCommands } from "./use-vault-commands";
 import { createVaultSource } from "./vault-source";
 

@@ -1,8 +1,8 @@
 import type { Command } from "../../kit/controls/command";
 import { useServices } from "../../kit/hooks/use-services";
 import { requestDelete } from "../../lib/vault/request-delete";
-import { requestUnhide } from "../../lib/vault/request-unhide";
-import type { VaultItem } from "../../lib/vault/vault-items";
+import type { VaultItem } from "../../lib/vault/session/vault-items";
+import { requestUnhide } from "../../lib/vault/unhide/request-unhide";
 
 /** The commands for a selection of vault items, or for the viewer's current one. */
 export function useVaultCommands(

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 
 import type { MediaRef } from "../../device/media";
-import { measureTotalSize } from "../../lib/cleaner/asset-sizes";
+import { measureTotalSize } from "../../lib/cleaner/cache/asset-sizes";
 import { useServices } from "./use-services";
 
 /**

@@ -5,9 +5,9 @@ import type { JobContext } from "../feedback/status";
 import { getUsableBytes } from "../files/free-space";
 import { formatBytes, formatCount } from "../format/quantities";
 import type { ReadonlyStore } from "../store";
+import { buildVaultItems } from "../vault/session/vault-items";
+import type { VaultItem } from "../vault/session/vault-items";
 import type { Vault } from "../vault/vault";
-import { buildVaultItems } from "../vault/vault-items";
-import type { VaultItem } from "../vault/vault-items";
 import type { VaultJob } from "../vault/vault-job";
 import {
   createBackupFilename,

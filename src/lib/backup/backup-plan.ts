@@ -1,7 +1,7 @@
 import { LowStorageError } from "../files/free-space";
-import type { VaultEntry } from "../vault/vault-entry";
-import { getItemBytes } from "../vault/vault-items";
-import type { VaultItem } from "../vault/vault-items";
+import { getItemBytes } from "../vault/session/vault-items";
+import type { VaultItem } from "../vault/session/vault-items";
+import type { VaultEntry } from "../vault/storage/vault-entry";
 import { getBase64Length } from "./format/base64-stream";
 
 /** Covers an entry's details, IVs, tags and JSON syntax, and the file's header. */

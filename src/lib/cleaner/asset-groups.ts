@@ -1,6 +1,6 @@
 import type { MediaRef } from "../../device/media";
 import type { System } from "../../device/system";
-import { visitInSlices } from "./sliced-loop";
+import { visitInSlices } from "../async/sliced-loop";
 
 /** Two or more duplicates or similar photos. */
 export interface AssetGroup {

@@ -1,8 +1,8 @@
 import type { MediaRef } from "../../device/media";
+import { visitInSlices } from "../async/sliced-loop";
 import type { CoreServices } from "../core-services";
 import type { AssetGroup } from "./asset-groups";
-import type { FileResults } from "./file-results";
-import { visitInSlices } from "./sliced-loop";
+import type { FileResults } from "./scan/file-results";
 
 export type GroupCategory = "duplicates" | "similar";
 

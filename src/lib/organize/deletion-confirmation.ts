@@ -1,5 +1,5 @@
 import type { MediaRef } from "../../device/media";
-import { findLastCopies } from "../cleaner/last-copies";
+import { findLastCopies } from "../cleaner/review/last-copies";
 import type { CoreServices } from "../core-services";
 import { formatCount, formatNumber } from "../format/quantities";
 

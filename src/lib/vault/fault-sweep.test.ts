@@ -21,7 +21,7 @@ import { CHUNK_BYTES } from "../files/file-io";
 import type { Services } from "../services";
 import { requestHide } from "./hide/request-hide";
 import { requestDelete } from "./request-delete";
-import { requestUnhide } from "./request-unhide";
+import { requestUnhide } from "./unhide/request-unhide";
 
 /** A photo, which is a Live Photo on iOS, and a video of two chunks. */
 const INPUTS = [

@@ -1,8 +1,8 @@
 import { createTimeSlicer } from "../async/time-slice";
 import { formatCount, formatNumber } from "../format/quantities";
+import type { VaultItem } from "./session/vault-items";
+import type { VaultSession } from "./session/vault-session";
 import type { VaultServices } from "./vault";
-import type { VaultItem } from "./vault-items";
-import type { VaultSession } from "./vault-session";
 
 /** Asks for confirmation, then deletes `items` of the unlocked vault permanently. */
 export function requestDelete(

@@ -1,14 +1,14 @@
 import type { CoreServices } from "../core-services";
 import type { StreamOptions } from "../files/file-io";
 import { createId } from "../ids";
-import { createCatalog } from "./catalog";
-import type { Catalog, CatalogDependencies } from "./catalog";
-import { createItemWriter } from "./item-writer";
-import type { ItemWriter } from "./item-writer";
-import { createKeyring } from "./keyring";
-import type { VaultKey } from "./keyring";
-import type { VaultEntry, VaultFileRef } from "./vault-entry";
-import { readThumbnail, streamContent } from "./vault-file";
+import { createKeyring } from "./keys/keyring";
+import type { VaultKey } from "./keys/keyring";
+import { createCatalog } from "./storage/catalog";
+import type { Catalog, CatalogDependencies } from "./storage/catalog";
+import { createItemWriter } from "./storage/item-writer";
+import type { ItemWriter } from "./storage/item-writer";
+import type { VaultEntry, VaultFileRef } from "./storage/vault-entry";
+import { readThumbnail, streamContent } from "./storage/vault-file";
 
 /** Access to the vault's files with a keyring of its own, which a lock does not affect. */
 export interface VaultJob extends Pick<Catalog, "getFile" | "listEntries"> {

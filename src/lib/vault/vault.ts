@@ -5,21 +5,21 @@ import type { SharedSwitch } from "../async/shared-switch";
 import type { CoreServices } from "../core-services";
 import { getIds } from "../grid/media-item";
 import type { ReadonlyStore } from "../store";
-import { watchAutoLock } from "./auto-lock";
-import { createKeyManager } from "./key-manager";
-import type { UnlockMethod } from "./key-manager";
-import { createLockedError } from "./keyring";
-import type { VaultKey } from "./keyring";
-import { createPendingHides } from "./pending-hides";
-import type { PendingHides } from "./pending-hides";
-import { createVaultDirectory } from "./vault-directory";
-import type { VaultEntry } from "./vault-entry";
+import { createPendingHides } from "./hide/pending-hides";
+import type { PendingHides } from "./hide/pending-hides";
+import { createKeyManager } from "./keys/key-manager";
+import type { UnlockMethod } from "./keys/key-manager";
+import { createLockedError } from "./keys/keyring";
+import type { VaultKey } from "./keys/keyring";
+import { watchAutoLock } from "./session/auto-lock";
+import { openSession } from "./session/vault-session";
+import type { VaultSession } from "./session/vault-session";
+import { createVaultDirectory } from "./storage/vault-directory";
+import type { VaultEntry } from "./storage/vault-entry";
 import { createVaultFlags } from "./vault-flags";
 import type { VaultFlags } from "./vault-flags";
 import { runVaultJob } from "./vault-job";
 import type { VaultTask } from "./vault-job";
-import { openSession } from "./vault-session";
-import type { VaultSession } from "./vault-session";
 
 const BIOMETRICS_CHANGED_NOTICE = {
   title: "Biometrics changed",

@@ -1,8 +1,8 @@
 import * as z from "zod";
 
 import { hasErrorCode } from "../../../device/errors";
-import { decryptBytes, encryptBytes } from "../../vault/encrypted-bytes";
-import { vaultDetailsSchema } from "../../vault/vault-entry";
+import { decryptBytes, encryptBytes } from "../../vault/storage/encrypted-bytes";
+import { vaultDetailsSchema } from "../../vault/storage/vault-entry";
 import { createDamageError } from "./backup-error";
 import type { Codecs } from "./header";
 import { parseJson } from "./json-scanner";

@@ -1,9 +1,9 @@
 import type { MediaRef } from "../../../device/media";
+import { visitInSlices } from "../../async/sliced-loop";
 import type { CoreServices } from "../../core-services";
-import type { AssetCaches } from "../asset-caches";
 import { compareOldestFirst, groupByKey } from "../asset-groups";
 import type { AssetGroup } from "../asset-groups";
-import { visitInSlices } from "../sliced-loop";
+import type { AssetCaches } from "../cache/asset-caches";
 import { findBestPhoto } from "./best-photo";
 import { getClusterId, getSharpness } from "./fingerprint-row";
 

@@ -1,10 +1,10 @@
 import type { MediaRef } from "../../../device/media";
+import { filterInSlices, visitInSlices } from "../../async/sliced-loop";
 import type { CoreServices } from "../../core-services";
 import { assertFreeSpace } from "../../files/free-space";
 import { createScreenshotMatcher } from "../../library/device-albums";
-import { measureAssetSize } from "../asset-sizes";
-import type { ScanContext } from "../scan";
-import { filterInSlices, visitInSlices } from "../sliced-loop";
+import { measureAssetSize } from "../cache/asset-sizes";
+import type { ScanContext } from "../scan/scan";
 import { computeFingerprint } from "./fingerprint";
 import { createFingerprintRow, getClusterId, parseFingerprint } from "./fingerprint-row";
 import { createPhotoClusters } from "./photo-clusters";

@@ -3,9 +3,9 @@ import type { CoreServices } from "../../core-services";
 import { runWithReader, streamChunks } from "../../files/file-io";
 import type { StreamOptions } from "../../files/file-io";
 import { splitFilename } from "../../files/filenames";
-import type { ItemDescription } from "../item-writer";
-import { renderAssetThumbnail } from "../render-thumbnail";
-import type { VaultEntry } from "../vault-entry";
+import type { ItemDescription } from "../storage/item-writer";
+import { renderAssetThumbnail } from "../storage/render-thumbnail";
+import type { VaultEntry } from "../storage/vault-entry";
 import type { VaultJob } from "../vault-job";
 
 const NON_JPEG_EXTENSION_PATTERN = /^\.(?!jpe?g$)[a-z]/i;

@@ -3,7 +3,7 @@ import { isCancellation } from "../../async/cancellation";
 import type { Status } from "../../feedback/status";
 import { assertFreeSpace, describeLowStorage, LowStorageError } from "../../files/free-space";
 import { formatCount, formatNumber } from "../../format/quantities";
-import type { UnlockMethod } from "../key-manager";
+import type { UnlockMethod } from "../keys/key-manager";
 import type { VaultServices } from "../vault";
 import { describeUnlockError, NO_SCREEN_LOCK_MESSAGE } from "../vault-errors";
 import type { VaultJob } from "../vault-job";

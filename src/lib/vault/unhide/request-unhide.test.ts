@@ -1,0 +1,200 @@
+import { randomBytes } from "node:crypto";
+import fs from "node:fs";
+
+import { describe, expect, test } from "vitest";
+
+import type { RunningApp } from "../../../../test/fault-sweep";
+import { getFixturePath, hasFixtures } from "../../../../test/fixtures";
+import {
+  addPhotos,
+  computeSha256,
+  corruptFileByte,
+  createVaultApp,
+  getStatusText,
+  hashLibraryContents,
+  hashVaultContents,
+  hidePhotos,
+  listLeftoverFiles,
+  listVaultFiles,
+  listVaultItems,
+  restartVaultApp,
+} from "../../../../test/test-vault";
+import { requestHide } from "../hide/request-hide";
+import { requestUnhide } from "./request-unhide";
+
+const CREATION_TIME = Date.UTC(2019, 4, 17, 9, 30);
+
+async function unhideAll({ app }: RunningApp) {
+  await requestUnhide(app, await listVaultItems(app));
+}
+
+/** Returns what the app shows of each asset, with the hash of its file. */
+function describeLibrary({ app, controls }: RunningApp) {
+  return app.library.store
+    .getState()
+    .assets.map(({ id, filename, creationTime }) =>
+      [filename, creationTime, computeSha256(controls.readAssetBytes(id))].join(" "),
+    )
+    .sort();
+}
+
+describe.each(["android", "ios"] as const)("on %s", (os) => {
+  test.each([
+    "beach.jpg",
+    "IMG_1~2.JPG",
+    "été à l'île #1 (100%).png",
+    "a%20b?.jpeg",
+    `${"長".repeat(80)}.jpg`,
+    ".hidden.jpg",
+  ])("%s keeps its name, date and bytes through restarts", async (filename) => {
+    let running = await createVaultApp({ os });
+    const assets = await addPhotos(running, [{ filename, creationTime: CREATION_TIME }]);
+    const expected = describeLibrary(running);
+    await requestHide(running.app, assets);
+    running = await restartVaultApp(running);
+
+    await unhideAll(running);
+
+    expect(getStatusText(running.app)).toBe("1 item restored to your library");
+    expect(describeLibrary(await restartVaultApp(running))).toEqual(expected);
+  });
+
+  test.skipIf(!hasFixtures)("all 48 format samples survive hide, restart and Unhide", async () => {
+    let running = await createVaultApp({ os, photosDirectory: getFixturePath("media/formats") });
+    const expected = describeLibrary(running);
+    await requestHide(running.app, running.app.library.store.getState().assets);
+    running = await restartVaultApp(running);
+    expect(running.controls.listAssets()).toEqual([]);
+
+    await unhideAll(running);
+
+    const livePhotoClipCount = os === "ios" ? 1 : 0;
+    expect(describeLibrary(running)).toEqual(expect.arrayContaining(expected));
+    expect(describeLibrary(running)).toHaveLength(48 + livePhotoClipCount);
+    expect(listVaultFiles(running.controls)).toEqual([]);
+  });
+
+  test("two files with the same name, size and date both come back", async () => {
+    const running = await createVaultApp({ os });
+    const shared = { filename: "same.jpg", creationTime: CREATION_TIME };
+    const hashes = await hidePhotos(running, [
+      { ...shared, bytes: randomBytes(4000) },
+      { ...shared, bytes: randomBytes(4000) },
+    ]);
+    expect(await listVaultItems(running.app)).toHaveLength(2);
+
+    await unhideAll(running);
+
+    expect(hashLibraryContents(running.controls)).toEqual(hashes);
+  });
+
+  test("a library copy with other bytes keeps the item in the vault", async () => {
+    const running = await createVaultApp({ os });
+    const hashes = await hidePhotos(running, [{ bytes: randomBytes(4000) }]);
+    running.app.device.media.createAsset = () =>
+      running.controls.addAsset({ bytes: randomBytes(4000) });
+
+    await unhideAll(running);
+
+    expect(getStatusText(running.app)).toMatch(/^0 of 1 restored/);
+    expect(await hashVaultContents(running.app)).toEqual(hashes);
+  });
+});
+
+test("the favorite and the albums come back, including an album deleted meanwhile", async () => {
+  const running = await createVaultApp();
+  const { albumItems, albums, favorites } = running.app;
+  const assets = await addPhotos(running, [{}]);
+  const createdAlbums = [await albums.createAlbum("Trip"), await albums.createAlbum("Family")];
+  for (const album of createdAlbums) albumItems.addAssets(album.id, [assets[0]!.id]);
+  favorites.setFavorite([assets[0]!.id], true);
+  await requestHide(running.app, assets);
+  albums.deleteAlbum(createdAlbums[1]!.id);
+
+  await unhideAll(running);
+
+  const restoredId = running.controls.listAssets()[0]!.id;
+  const membership = albums.store
+    .getState()
+    .map(({ id, name }) => [name, ...albumItems.getMembers(id).keys()]);
+  expect([...favorites.store.getState()]).toEqual([restoredId]);
+  expect(membership).toEqual([
+    ["Trip", restoredId],
+    ["Family", restoredId],
+  ]);
+});
+
+test("a Live Photo is one vault item, and comes back as a photo and a video", async () => {
+  const running = await createVaultApp({ os: "ios" });
+  await hidePhotos(running, [{ filename: "IMG_7.JPG", subtypes: ["livePhoto"] }]);
+  expect(await listVaultItems(running.app)).toHaveLength(1);
+
+  await unhideAll(running);
+
+  const filenames = running.app.library.store.getState().assets.map(({ filename }) => filename);
+  expect(filenames.sort()).toEqual(["IMG_7.JPG", "IMG_7.MOV"]);
+});
+
+test("hiding an unhidden item again erases the name that was stored for it", async () => {
+  const running = await createVaultApp({ os: "ios" });
+  const { app, controls } = running;
+  const isNameStored = () =>
+    controls.listAppFiles().some((filePath) => fs.readFileSync(filePath).includes("secret"));
+  await hidePhotos(running, [{ filename: "secret.jpg" }]);
+  await unhideAll(running);
+  expect(isNameStored()).toBe(true);
+
+  await requestHide(app, app.library.store.getState().assets);
+
+  expect(isNameStored()).toBe(false);
+  expect(await listVaultItems(app)).toMatchObject([{ filename: "secret.jpg" }]);
+});
+
+test("a damaged file stays in the vault, adds no asset and does not stop the others", async () => {
+  const running = await createVaultApp();
+  const { app, controls } = running;
+  await hidePhotos(running, [{}, {}, {}]);
+  const [damagedPath] = listVaultFiles(controls);
+  corruptFileByte(damagedPath!, 200);
+
+  await unhideAll(running);
+
+  expect(getStatusText(app)).toBe("2 of 3 restored. 1 file damaged. Import a backup.");
+  expect(controls.listAssets()).toHaveLength(2);
+  expect(listVaultFiles(controls)).toEqual([damagedPath]);
+  expect(listLeftoverFiles(controls)).toEqual([]);
+});
+
+test("without photo access the item stays and the status line offers access", async () => {
+  const running = await createVaultApp();
+  await hidePhotos(running, [{}]);
+  running.controls.setAccess("denied");
+  await running.app.library.refreshAssets();
+
+  await unhideAll(running);
+
+  expect(running.app.status.store.getState().message?.action?.label).toBe("Allow access");
+  expect(listVaultFiles(running.controls)).toHaveLength(1);
+});
+
+test("low storage is reported and the item stays", async () => {
+  const running = await createVaultApp();
+  await hidePhotos(running, [{}]);
+  running.controls.setFreeBytes(1_000_000);
+
+  await unhideAll(running);
+
+  expect(getStatusText(running.app)).toMatch(/Not enough storage\. Free 49 MB/);
+  expect(listVaultFiles(running.controls)).toHaveLength(1);
+});
+
+test("a lock in the middle of Unhide does not stop it", async () => {
+  const running = await createVaultApp();
+  const hashes = await hidePhotos(running, [{}, {}]);
+  const unhiding = requestUnhide(running.app, await listVaultItems(running.app));
+
+  running.app.vault.lock();
+  await unhiding;
+
+  expect(hashLibraryContents(running.controls)).toEqual(hashes);
+});

@@ -1,0 +1,86 @@
+import { CodedError } from "../../../device/errors";
+import type { MediaRef } from "../../../device/media";
+import type { CoreServices } from "../../core-services";
+import { hashFile } from "../../files/file-io";
+import type { StreamOptions } from "../../files/file-io";
+import { getMainEntry } from "../session/vault-items";
+import type { VaultItem } from "../session/vault-items";
+import { writePlaintextFile } from "../storage/plaintext-file";
+import type { VaultDetails, VaultEntry } from "../storage/vault-entry";
+import type { VaultJob } from "../vault-job";
+
+interface RestoreOptions extends StreamOptions {
+  onAssetCreated: (asset: MediaRef) => void;
+}
+
+/** Reads the new asset back from the library, because Android's copy can fail without an error. */
+function verifyAsset(
+  { device, temporaryFiles }: CoreServices,
+  asset: MediaRef,
+  { sha256, sizeBytes }: VaultDetails,
+  options: StreamOptions,
+): Promise<void> {
+  return temporaryFiles.runInWorkDirectory(async (directoryUri) => {
+    const fileUri = await device.media.exportAsset(asset, directoryUri);
+    if ((await hashFile(device, fileUri, options)) === sha256) return;
+    // Without location access Android zeroes the GPS bytes of each read, and keeps the length.
+    const isRedacted = !(await device.media.hasLocationAccess());
+    if (isRedacted && (await device.files.getFileSize(fileUri)) === sizeBytes) return;
+    throw new CodedError("ASSET_MISMATCH", `Asset ${asset.id} differs from its vault copy.`);
+  });
+}
+
+/** An album that was deleted or renamed meanwhile is created again. */
+async function restoreMembership(
+  { albumItems, albums, favorites }: CoreServices,
+  assetId: string,
+  details: VaultDetails,
+): Promise<void> {
+  if (details.favorite) {
+    favorites.setFavorite([assetId], true);
+    await favorites.flush();
+  }
+  for (const name of details.albums ?? []) {
+    const album =
+      albums.store.getState().find((known) => known.name.toLowerCase() === name.toLowerCase()) ??
+      (await albums.createAlbum(name));
+    albumItems.addAssets(album.id, [assetId]);
+    await Promise.all([albums.flush(), albumItems.flush()]);
+  }
+}
+
+async function restoreEntry(
+  core: CoreServices,
+  job: VaultJob,
+  entry: VaultEntry,
+  { onAssetCreated, ...options }: RestoreOptions,
+): Promise<void> {
+  const { details } = entry;
+  const asset = await core.temporaryFiles.runInWorkDirectory(async (directoryUri) => {
+    const plaintextOptions = { ...options, directoryUri, usesOriginalName: true };
+    const fileUri = await writePlaintextFile(job.getFile(entry), details, plaintextOptions);
+    return core.device.media.createAsset(fileUri);
+  });
+  const { originalName: filename, createdAt: creationTime } = details;
+  core.assetOverrides.setDetails(asset, { filename, creationTime });
+  onAssetCreated(asset);
+  await core.assetOverrides.flush();
+  await verifyAsset(core, asset, details, { onBytesProcessed: options.onBytesProcessed });
+  await restoreMembership(core, asset.id, details);
+  await job.deleteFile(entry);
+}
+
+/**
+ * Puts each file of `item` back in the library, and deletes it from the vault once it is verified.
+ * `options.signal` is ignored after the first asset exists, so that Cancel leaves no duplicate.
+ */
+export async function restoreItem(
+  core: CoreServices,
+  job: VaultJob,
+  item: VaultItem,
+  options: RestoreOptions,
+): Promise<void> {
+  const [, clip] = item.entries;
+  await restoreEntry(core, job, getMainEntry(item), options);
+  if (clip) await restoreEntry(core, job, clip, { ...options, signal: undefined });
+}
