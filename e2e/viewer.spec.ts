@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import type { Phone } from "./support/phone";
-import { getButton, getVisibleTiles } from "./support/steps";
+import { getButton } from "./support/steps";
 import { expect, test } from "./support/test";
 import { addOrderedAssets, getCurrentItem } from "./support/viewer";
 
@@ -240,7 +240,11 @@ test("a list of 100,000 items mounts only what is near the current one", async (
   const phone = await createPhone({ itemCount: 100_000 });
   await phone.launch();
   await phone.touch.drag(page.getByRole("slider", { name: "Scrubber" }), { x: 370, y: 720 });
-  await getVisibleTiles(page).first().tap();
+  // A scroll cancels a press, and the grid can still be following the scrubber.
+  await expect(async () => {
+    await page.getByTestId("tile").nth(15).tap();
+    await expect(getCurrentItem(page)).toBeVisible({ timeout: 5000 });
+  }).toPass();
 
   // More swipes than the pager has slots.
   const shownFilenames = new Set<string>();
