@@ -21,7 +21,7 @@ import { DialogHost } from "./src/kit/overlays/DialogHost";
 import { darkTheme, lightTheme } from "./src/kit/theme/theme";
 import { fontFamily } from "./src/kit/theme/typography";
 import { FocusedScreenTheme } from "./src/kit/theme/ViewerTheme";
-import { startServices } from "./src/lib/services";
+import { startServicesOnce } from "./src/lib/services";
 import type { Services } from "./src/lib/services";
 
 const FONTS = {
@@ -33,9 +33,7 @@ const FONTS = {
 function useStartedServices(device: Device): Services | null {
   const [services, setServices] = useState<Services | null>(null);
   useEffect(() => {
-    const startup = startServices(device);
-    void startup.then(setServices);
-    return () => void startup.then((started) => started.stopServices());
+    void startServicesOnce(device).then(setServices);
   }, [device]);
   return services;
 }

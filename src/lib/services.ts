@@ -83,3 +83,15 @@ export async function startServices(device: Device): Promise<Services> {
     stopServices: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
   };
 }
+
+const startupByDevice = new WeakMap<Device, Promise<Services>>();
+
+/**
+ * Android recreates its activity, and so remounts the app, while jobs keep running. A second set of
+ * services would treat a running hide as interrupted, and delete its vault copies.
+ */
+export function startServicesOnce(device: Device): Promise<Services> {
+  const startup = startupByDevice.get(device) ?? startServices(device);
+  startupByDevice.set(device, startup);
+  return startup;
+}
