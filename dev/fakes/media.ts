@@ -176,6 +176,8 @@ export function createFakeMedia(world: World): MediaLibrary {
     createAsset: (fileUri) => createAsset(world, fileUri),
     deleteAssets: (assetIds) => deleteAssets(world, assetIds),
     addChangeListener: (listener) => {
+      const isUndetermined = getAccess(world).level === "undetermined";
+      if (world.os === "ios" && isUndetermined) void showAccessPrompt(world, "access");
       world.events.on("library", listener);
       return () => world.events.off("library", listener);
     },

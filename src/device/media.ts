@@ -38,6 +38,10 @@ export interface MediaAccess {
   canAskAgain: boolean;
 }
 
+export function isAccessGranted({ level }: MediaAccess): boolean {
+  return level === "full" || level === "limited";
+}
+
 export interface AssetPageRequest {
   /** Both are descending. Only "insertion" is a total order, so only it is safe for paging. */
   order: "creationTime" | "insertion";
@@ -101,6 +105,9 @@ export interface MediaLibrary {
    * and may reject on a stale id. Neither outcome says what was deleted; `findExistingIds` does.
    */
   deleteAssets: (assetIds: readonly string[]) => Promise<void>;
-  /** Android does not report edits or renames. */
+  /**
+   * Call it only once access is granted: on iOS an earlier call shows the access prompt. Android
+   * does not report edits or renames.
+   */
   addChangeListener: (listener: () => void) => Unsubscribe;
 }

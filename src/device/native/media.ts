@@ -3,6 +3,7 @@ import type * as LegacyApi from "expo-media-library/legacy";
 import type { PermissionsAndroidStatic } from "react-native";
 
 import { hasErrorCode } from "../errors";
+import { isAccessGranted } from "../media";
 import type { DeviceAlbum, MediaAccess, MediaLibrary, MediaType } from "../media";
 import type { OperatingSystem } from "../system";
 import { createAndroidFileAccess, createIosFileAccess } from "./media-files";
@@ -123,9 +124,9 @@ async function findRootIds(
   const rootIdByAssetId = new Map<string, string>();
   if (assetIds.length === 0) return rootIdByAssetId;
   // Without access, iOS reports every asset as not found.
-  const { level } = await getAccess(modules);
-  if (level !== "full" && level !== "limited") {
-    throw new Error(`Cannot query assets at access level "${level}"`);
+  const access = await getAccess(modules);
+  if (!isAccessGranted(access)) {
+    throw new Error(`Cannot query assets at access level "${access.level}"`);
   }
   for (let start = 0; start < assetIds.length; start += LOOKUP_BATCH_SIZE) {
     const batch = assetIds.slice(start, start + LOOKUP_BATCH_SIZE);

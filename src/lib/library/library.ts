@@ -1,6 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
 import type { Device } from "../../device/device";
+import { isAccessGranted } from "../../device/media";
 import type { MediaAccess, MediaRef } from "../../device/media";
 import { coalesceRuns } from "../async/coalesce";
 import type { ReadonlyStore } from "../store";
@@ -87,7 +88,7 @@ export function createLibrary(
     const hasLevelChanged = access.level !== store.getState().access?.level;
     store.setState(hasLevelChanged ? { access, listingStatus: "loading" } : { access });
 
-    const canList = access.level === "full" || access.level === "limited";
+    const canList = isAccessGranted(access);
     presentIds = new Set();
     if (canList) await listAllAssets(device, handlePage);
     removeAssets(findUnlistedIds());
