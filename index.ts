@@ -44,7 +44,7 @@ const platform: PlatformInfo =
 const platformModule = requireNativeModule<PlatformModule>("GlassinePlatform");
 
 const encoding = createEncoding({ quickBase64, quickCrypto });
-const files = createFileSystem({ fileSystem, platform, platformModule });
+const files = createFileSystem({ fileSystem, legacyFileSystem, platform, platformModule });
 const imaging = createImaging({ encoding, manipulator, videoThumbnails });
 
 const device: Device = {
@@ -71,6 +71,7 @@ const device: Device = {
     expoSharing,
     files,
     fileSystem,
+    legacyFileSystem,
     platform,
     reactNativeShare,
   }),

@@ -82,13 +82,23 @@ export function createNativeFileFixture(os: OperatingSystem = "android") {
     FileMode: { ReadOnly: "r", WriteOnly: "w" },
     Paths: { cache: { uri: rootUri }, document: { uri: rootUri } },
   };
+  const legacyFileSystem = {
+    copyAsync: async ({ from, to }: { from: string; to: string }) =>
+      fs.copyFileSync(fileURLToPath(from), fileURLToPath(to)),
+    readDirectoryAsync: async (uri: string) => fs.readdirSync(fileURLToPath(uri)),
+  };
   const platformModule = { getTemporaryDirectoryUri: () => joinUri(rootUri, "tmp") };
-  const files = createFileSystem({ fileSystem, platform: { os }, platformModule } as never);
+  const files = createFileSystem({
+    fileSystem,
+    legacyFileSystem,
+    platform: { os },
+    platformModule,
+  } as never);
 
   function writeFile(name: string, content: string | Uint8Array) {
     fs.writeFileSync(path.join(rootPath, name), content);
     return joinUri(rootUri, name);
   }
 
-  return { files, fileSystem, rootUri, writeFile };
+  return { files, fileSystem, legacyFileSystem, rootUri, writeFile };
 }

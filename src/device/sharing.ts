@@ -26,7 +26,7 @@ export interface Sharing {
   pickDirectory: () => Promise<string | null>;
   /**
    * Copies the file under its own name and resolves to the copy's size in bytes. Rejects with code
-   * "FILE_EXISTS" instead of overwriting. Deletes a partial copy on failure.
+   * "FILE_EXISTS" instead of overwriting. On failure, deletes a partial copy if it can identify it.
    */
   copyToPickedDirectory: (fileUri: string, directoryUri: string) => Promise<number | null>;
 }

@@ -55,6 +55,12 @@ test("deleteEntry accepts a file, a directory and a missing entry", async () => 
   expect(await files.listDirectory(rootUri)).toEqual([]);
 });
 
+test("listDirectory returns decoded names", async () => {
+  const { files, rootUri, writeFile } = createNativeFileFixture();
+  writeFile("a #1 %20 é🎂.jpg", "x");
+  expect(await files.listDirectory(rootUri)).toEqual(["a #1 %20 é🎂.jpg"]);
+});
+
 test("a missing directory lists as empty", async () => {
   const { files, rootUri } = createNativeFileFixture();
   expect(await files.listDirectory(`${rootUri}/missing`)).toEqual([]);

@@ -1,4 +1,5 @@
 import type * as ExpoFileSystem from "expo-file-system";
+import type * as LegacyFileSystem from "expo-file-system/legacy";
 
 import type { FileReader, FileSystem } from "../files";
 import { joinUri } from "../uri";
@@ -9,12 +10,13 @@ const LIBRARY_OUTPUT_DIRECTORY_NAMES = ["ImageManipulator", "VideoThumbnails"];
 
 interface FileSystemModules {
   fileSystem: typeof ExpoFileSystem;
+  legacyFileSystem: typeof LegacyFileSystem;
   platform: PlatformInfo;
   platformModule: PlatformModule;
 }
 
 export function createFileSystem(modules: FileSystemModules): FileSystem {
-  const { fileSystem, platform, platformModule } = modules;
+  const { fileSystem, legacyFileSystem, platform, platformModule } = modules;
   const { Directory, File, FileMode, Paths } = fileSystem;
   const cacheDirectoryUri = Paths.cache.uri;
 
@@ -64,10 +66,9 @@ export function createFileSystem(modules: FileSystemModules): FileSystem {
     },
     createDirectory: async (directoryUri) =>
       new Directory(directoryUri).create({ intermediates: true, idempotent: true }),
-    listDirectory: async (directoryUri) => {
-      const directory = new Directory(directoryUri);
-      return directory.exists ? directory.list().map((entry) => entry.name) : [];
-    },
+    // `Directory.list` blocks the thread while it parses each entry's URI in JavaScript.
+    listDirectory: async (directoryUri) =>
+      new Directory(directoryUri).exists ? legacyFileSystem.readDirectoryAsync(directoryUri) : [],
     getFreeBytes: async () => Paths.availableDiskSpace,
     syncFile: (fileUri) => platformModule.syncFile(fileUri),
     excludeFromBackup: async (directoryUri) => {

@@ -18,29 +18,27 @@ function createFixture(os: "android" | "ios") {
   return { ...fixture, document, sharing };
 }
 
-/** An Android document provider whose URIs do not contain filenames. */
-function createOpaqueProvider(copyError?: Error) {
-  const createEntry = (name: string, size: number) => ({
-    uri: `content://drive/${name}`,
-    name,
-    size,
-    delete: vi.fn(),
-  });
-  const [existingEntry, copiedEntry] = [createEntry("doc=1", 99), createEntry("doc=2", 4)];
-  const entries = [existingEntry];
+/** An Android document provider that lists `newEntries` only once the copy has been attempted. */
+function createProvider(newEntries: { name: string; size: number }[], copyError?: Error) {
+  const deletedNames: string[] = [];
+  let entries: object[] = [];
   class Directory {
-    uri = "content://drive/";
-    list = () => [...entries];
+    list = () => entries;
   }
   class File {
     name = "backup.json";
+    size = 4;
     async copy() {
-      entries.push(copiedEntry);
+      entries = newEntries.map((entry) => ({
+        ...entry,
+        uri: `content://provider/${entry.name}`,
+        delete: () => deletedNames.push(entry.name),
+      }));
       if (copyError) throw copyError;
     }
   }
   const sharing = createSharing({ fileSystem: { Directory, File } } as never);
-  return { copyFile: () => sharing.copyToPickedDirectory("", ""), copiedEntry, existingEntry };
+  return { copyFile: () => sharing.copyToPickedDirectory("", ""), deletedNames };
 }
 
 test("shares one file through expo-sharing", async () => {
@@ -75,6 +73,13 @@ test.each([
   expect(await files.getFileSize(document.uri)).toBe(expectedSourceSize);
 });
 
+test("importing on Android repeats a copy that wrote no bytes", async () => {
+  const { document, files, rootUri, sharing, writeFile } = createFixture("android");
+  files.copyFile = async () => void writeFile("imported", "");
+  await sharing.importPickedFile(document, `${rootUri}/imported`);
+  expect(await files.getFileSize(`${rootUri}/imported`)).toBe(4);
+});
+
 test("a file picked on iOS survives a sweep of the picker's directory", async () => {
   const { document, files, sharing } = createFixture("ios");
   const picked = await sharing.pickFile();
@@ -90,12 +95,18 @@ test("does not overwrite a file in the picked directory", async () => {
 });
 
 test("reports the size of a copy that has an opaque URI", async () => {
-  expect(await createOpaqueProvider().copyFile()).toBe(4);
+  const { copyFile } = createProvider([
+    { name: "doc=1", size: 99 },
+    { name: "doc=2", size: 4 },
+  ]);
+  expect(await copyFile()).toBe(4);
 });
 
-test("deletes only the partial copy after a failure", async () => {
-  const { copyFile, copiedEntry, existingEntry } = createOpaqueProvider(new Error("disk full"));
+test.each([
+  ["deletes its partial file", "backup.json", ["backup.json"]],
+  ["keeps a newly listed file that it cannot identify", "doc=1", []],
+])("a failed copy %s", async (_, name, expectedNames) => {
+  const { copyFile, deletedNames } = createProvider([{ name, size: 2 }], new Error("disk full"));
   await expect(copyFile()).rejects.toThrow("disk full");
-  expect(copiedEntry.delete).toHaveBeenCalledOnce();
-  expect(existingEntry.delete).not.toHaveBeenCalled();
+  expect(deletedNames).toEqual(expectedNames);
 });

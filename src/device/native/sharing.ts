@@ -1,5 +1,6 @@
 import type * as DocumentPicker from "expo-document-picker";
 import type * as ExpoFileSystem from "expo-file-system";
+import type * as LegacyFileSystem from "expo-file-system/legacy";
 import type * as ExpoSharing from "expo-sharing";
 import type Share from "react-native-share";
 
@@ -17,12 +18,13 @@ interface SharingModules {
   expoSharing: typeof ExpoSharing;
   files: FileSystem;
   fileSystem: typeof ExpoFileSystem;
+  legacyFileSystem: typeof LegacyFileSystem;
   platform: PlatformInfo;
   reactNativeShare: typeof Share;
 }
 
 export function createSharing(modules: SharingModules): Sharing {
-  const { expoSharing, files, fileSystem, platform, reactNativeShare } = modules;
+  const { expoSharing, fileSystem, reactNativeShare } = modules;
   return {
     shareFiles: async (sharedFiles) => {
       const [firstFile] = sharedFiles;
@@ -35,11 +37,7 @@ export function createSharing(modules: SharingModules): Sharing {
       }
     },
     pickFile: () => pickFile(modules),
-    // iOS hands over a copy; Android hands over the user's own document.
-    importPickedFile: (file, destinationUri) =>
-      platform.os === "ios"
-        ? files.moveFile(file.uri, destinationUri)
-        : files.copyFile(file.uri, destinationUri),
+    importPickedFile: (file, destinationUri) => importPickedFile(modules, file.uri, destinationUri),
     pickDirectory: async () => {
       try {
         return (await fileSystem.Directory.pickDirectoryAsync()).uri;
@@ -71,28 +69,45 @@ async function pickFile({
   return { ...file, uri: retainedUri };
 }
 
+/** iOS hands over a copy; Android hands over the user's own document. */
+async function importPickedFile(
+  { files, legacyFileSystem, platform }: SharingModules,
+  sourceUri: string,
+  destinationUri: string,
+): Promise<void> {
+  if (platform.os === "ios") return files.moveFile(sourceUri, destinationUri);
+  await files.copyFile(sourceUri, destinationUri);
+  if ((await files.getFileSize(destinationUri)) !== 0) return;
+  // `File.copy` writes nothing when the provider serves the document through a pipe, whose size is
+  // 0. The legacy call reads to the end, but blocks the queue of every Expo module meanwhile.
+  await legacyFileSystem.copyAsync({ from: sourceUri, to: destinationUri });
+}
+
 async function copyToDirectory(
   source: ExpoFileSystem.File,
   directory: ExpoFileSystem.Directory,
 ): Promise<number | null> {
   const existsError = new CodedError("FILE_EXISTS", `"${source.name}" already exists`);
+  // `name` is parsed from the URI, which some Android document providers make opaque.
+  const hasSourceName = ({ name }: { name: string }): boolean => name === source.name;
   const previousEntries = directory.list();
-  if (previousEntries.some((entry) => entry.name === source.name)) throw existsError;
+  if (previousEntries.some(hasSourceName)) throw existsError;
   const previousUris = new Set(previousEntries.map((entry) => entry.uri));
 
-  /** `name` is parsed from the URI, which some Android document providers make opaque. */
-  function findCopy(): ExpoFileSystem.File | ExpoFileSystem.Directory | undefined {
-    const newEntries = directory.list().filter((entry) => !previousUris.has(entry.uri));
-    if (directory.uri.startsWith("content://") && newEntries.length === 1) return newEntries[0];
-    return newEntries.find((entry) => entry.name === source.name);
+  function listNewEntries(): ReturnType<typeof directory.list> {
+    return directory.list().filter((entry) => !previousUris.has(entry.uri));
   }
 
   try {
     await source.copy(directory);
   } catch (error) {
     if (hasErrorCode(error, "ERR_DESTINATION_ALREADY_EXISTS")) throw existsError;
-    findCopy()?.delete();
+    // A cloud provider lists lazily, so a new entry with another name may be the user's own file.
+    listNewEntries().find(hasSourceName)?.delete();
     throw error;
   }
-  return findCopy()?.size ?? null;
+  const newEntries = listNewEntries();
+  const copy =
+    newEntries.find(hasSourceName) ?? newEntries.find(({ size }) => size === source.size);
+  return copy?.size ?? null;
 }
