@@ -17,24 +17,28 @@ async function queryAsset(id: string) {
 
 function createFixture(os: "android" | "ios", { permission = FULL, androidApiLevel = 34 } = {}) {
   class Asset {
+    static create = vi.fn();
     static delete = vi.fn();
     constructor(readonly id: string) {}
     getMediaType() {
       return queryAsset(this.id);
     }
   }
+  const files = { syncFile: vi.fn() };
   const legacyApi = {
+    createAssetAsync: vi.fn().mockResolvedValue({ id: "9", uri: "file:///DCIM/a #1.svg" }),
     getAlbumsAsync: vi.fn().mockResolvedValue([{ id: "1", title: "Trip" }]),
     getAssetContentUriAsync: (id: string) => queryAsset(ROOT_ID_PREFIXES.android + id),
     getAssetsAsync: vi.fn(),
   };
   const media = createMediaLibrary({
+    files,
     legacyApi,
     permissionsAndroid: { check: async () => false },
     platform: { os, androidApiLevel: os === "ios" ? 0 : androidApiLevel },
     rootApi: { Asset, getPermissionsAsync: async () => permission },
   } as never);
-  return { media, legacyApi, deleteRootAssets: Asset.delete };
+  return { media, files, legacyApi, createRootAsset: Asset.create, deleteRootAssets: Asset.delete };
 }
 
 describe.each(["android", "ios"] as const)("on %s", (os) => {
@@ -126,4 +130,35 @@ test("listAlbums pages through an iOS album's members", async () => {
 
 test("listAlbums is empty under limited access on iOS", async () => {
   expect(await createFixture("ios", { permission: LIMITED }).media.listAlbums()).toEqual([]);
+});
+
+describe("createAsset on Android", () => {
+  function createSvgFixture() {
+    const fixture = createFixture("android");
+    fixture.createRootAsset.mockRejectedValue(new Error("Invalid MIME type: image/svg+xml"));
+    return fixture;
+  }
+
+  test("uses the legacy API for a MIME type that the root API refuses", async () => {
+    expect(await createSvgFixture().media.createAsset("file:///a.svg")).toMatchObject({ id: "9" });
+  });
+
+  test("does not repeat a creation that failed for another reason", async () => {
+    const { media, createRootAsset, legacyApi } = createFixture("android");
+    createRootAsset.mockRejectedValue(new Error("ENOSPC"));
+    await expect(media.createAsset("file:///a.jpg")).rejects.toThrow("ENOSPC");
+    expect(legacyApi.createAssetAsync).not.toHaveBeenCalled();
+  });
+
+  test("flushes the new file", async () => {
+    const { media, files } = createSvgFixture();
+    await media.createAsset("file:///a.svg");
+    expect(files.syncFile).toHaveBeenCalledExactlyOnceWith("file:///DCIM/a%20%231.svg");
+  });
+
+  test("returns the asset when the flush fails", async () => {
+    const { media, files } = createSvgFixture();
+    files.syncFile.mockRejectedValue(new Error("EINVAL"));
+    expect(await media.createAsset("file:///a.svg")).toMatchObject({ id: "9" });
+  });
 });

@@ -4,7 +4,7 @@ import type { PermissionsAndroidStatic } from "react-native";
 
 import { hasErrorCode } from "../errors";
 import { isAccessGranted } from "../media";
-import type { DeviceAlbum, MediaAccess, MediaLibrary, MediaType } from "../media";
+import type { DeviceAlbum, MediaAccess, MediaLibrary, MediaRef, MediaType } from "../media";
 import type { OperatingSystem } from "../system";
 import { createAndroidFileAccess, createIosFileAccess } from "./media-files";
 import type { AssetFileModules } from "./media-files";
@@ -58,7 +58,13 @@ export function createMediaLibrary(modules: MediaModules): MediaLibrary {
     },
     listAlbums: () => listAlbums(modules),
     findExistingIds: async (assetIds) => [...(await findRootIds(modules, assetIds)).keys()],
-    createAsset: async (fileUri) => readRootAsset(await rootApi.Asset.create(fileUri), platform.os),
+    createAsset: async (fileUri) => {
+      const asset = await createAsset(modules, fileUri);
+      // Android does not flush the new file, and Unhide deletes the only other copy next. Shared
+      // storage may refuse the flush, which leaves the asset intact.
+      if (platform.os === "android") await Promise.allSettled([files.syncFile(asset.uri)]);
+      return asset;
+    },
     deleteAssets: async (assetIds) => {
       const rootIds = [...(await findRootIds(modules, assetIds)).values()];
       if (rootIds.length === 0) return;
@@ -114,6 +120,22 @@ async function listAlbumAssetIds({ legacyApi }: MediaModules, albumId: string): 
     cursor = getNextCursor(page);
   } while (cursor !== null);
   return assetIds;
+}
+
+/**
+ * On Android only the root API resolves any number of filename collisions, but it refuses a MIME
+ * type that contains "+" or ".", such as SVG's, before it writes anything.
+ */
+async function createAsset(modules: MediaModules, fileUri: string): Promise<MediaRef> {
+  const { legacyApi, platform, rootApi } = modules;
+  let rootAsset: RootApi.Asset;
+  try {
+    rootAsset = await rootApi.Asset.create(fileUri);
+  } catch (error) {
+    if (!String(error).includes("Invalid MIME type")) throw error;
+    return convertLegacyAsset(await legacyApi.createAssetAsync(fileUri));
+  }
+  return readRootAsset(rootAsset, platform.os);
 }
 
 /** Maps each of `assetIds` that exists to its root API id. Rejects when any query fails. */
