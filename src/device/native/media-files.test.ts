@@ -44,13 +44,26 @@ test.each(["exportAsset", "exportLivePhotoVideo"] as const)(
 
 test("exports two iOS assets with the same filename", async () => {
   const { access, rootUri } = createIosFixture();
-  expect(await access.exportAsset(ASSET, rootUri)).toBe(`${rootUri}/A_L0_001/IMG_1.HEIC`);
-  expect(await access.exportAsset({ ...ASSET, id: "B" }, rootUri)).toBe(`${rootUri}/B/IMG_1.HEIC`);
+  expect(await access.exportAsset(ASSET, rootUri)).toBe(`${rootUri}/A_L0_001/asset.HEIC`);
+  expect(await access.exportAsset({ ...ASSET, id: "B" }, rootUri)).toBe(`${rootUri}/B/asset.HEIC`);
 });
+
+test.each([
+  ["../../a/b.3gp", "asset.3gp"],
+  [`${"é".repeat(200)}.mp4`, "asset.mp4"],
+  ["Clip 12.05.2024", "asset.MOV"],
+])(
+  "exports a video with the unsafe filename %# inside its directory",
+  async (filename, expected) => {
+    const { access, rootUri } = createIosFixture();
+    const video = { ...ASSET, filename, mediaType: "video" } as const;
+    expect(await access.exportAsset(video, rootUri)).toBe(`${rootUri}/A_L0_001/${expected}`);
+  },
+);
 
 test("names the JPEG rendition of an edited HEIC for its content", async () => {
   const { access, rootUri } = createIosFixture({ content: Uint8Array.of(0xff, 0xd8, 0xff, 0xe1) });
-  expect(await access.exportAsset(ASSET, rootUri)).toMatch(/\/IMG_1\.JPG$/);
+  expect(await access.exportAsset(ASSET, rootUri)).toMatch(/\/asset\.JPG$/);
 });
 
 test("moves a Live Photo's clip out of the temporary directory", async () => {

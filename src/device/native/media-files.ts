@@ -7,6 +7,8 @@ import type { AssetFile, MediaLibrary, MediaRef } from "../media";
 import { joinUri } from "../uri";
 
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
+/** Matches ".HEIC" and ".3gp", but not the digits that end "Scan 12.05.2024". */
+const EXTENSION_PATTERN = /\.\d?[a-z][a-z\d]{1,6}$/i;
 
 type AssetFileAccess = Pick<
   MediaLibrary,
@@ -42,7 +44,7 @@ export function createIosFileAccess(modules: AssetFileModules): AssetFileAccess 
     return new rootApi.Asset(asset.uri).getIsInCloud();
   }
 
-  /** Resolves to a directory for `asset` alone, because iOS filenames repeat. */
+  /** Resolves to a directory for `asset` alone. */
   async function prepareExport(asset: MediaRef, workDirectoryUri: string): Promise<string> {
     if (await isInCloud(asset)) {
       throw new CodedError("ASSET_IN_CLOUD", `Asset ${asset.id} is stored only in iCloud`);
@@ -66,12 +68,12 @@ export function createIosFileAccess(modules: AssetFileModules): AssetFileAccess 
     },
     exportAsset: async (asset, workDirectoryUri) => {
       const directoryUri = await prepareExport(asset, workDirectoryUri);
-      const fileUri = joinUri(directoryUri, asset.filename);
+      const fileUri = joinUri(directoryUri, getExportFilename(asset));
       // Unlike `getUri`, this yields the edited rendition of a trimmed video.
       await legacyFileSystem.copyAsync({ from: asset.uri, to: fileUri });
-      if (/\.jpe?g$/i.test(asset.filename) || !(await isJpegFile(files, fileUri))) return fileUri;
+      if (/\.jpe?g$/i.test(fileUri) || !(await isJpegFile(files, fileUri))) return fileUri;
       // The edited rendition of a HEIC, PNG or RAW photo can be a JPEG.
-      const jpegUri = joinUri(directoryUri, replaceExtension(asset.filename, "JPG"));
+      const jpegUri = joinUri(directoryUri, "asset.JPG");
       await files.moveFile(fileUri, jpegUri);
       return jpegUri;
     },
@@ -79,7 +81,7 @@ export function createIosFileAccess(modules: AssetFileModules): AssetFileAccess 
       const directoryUri = await prepareExport(asset, workDirectoryUri);
       const temporaryUri = await new rootApi.Asset(asset.uri).getLivePhotoVideoUri();
       if (!temporaryUri) throw new Error(`Asset ${asset.id} has no paired video`);
-      const videoUri = joinUri(directoryUri, replaceExtension(asset.filename, "MOV"));
+      const videoUri = joinUri(directoryUri, "clip.MOV");
       try {
         await files.moveFile(temporaryUri, videoUri);
       } finally {
@@ -105,6 +107,11 @@ async function isJpegFile(files: FileSystem, fileUri: string): Promise<boolean> 
   }
 }
 
-function replaceExtension(filename: string, extension: string): string {
-  return `${filename.replace(/\.[^.]*$/, "")}.${extension}`;
+/**
+ * `asset.filename` can be any text from a backup, so only its extension is used. AVFoundation
+ * cannot open a video that has none.
+ */
+function getExportFilename({ filename, mediaType }: MediaRef): string {
+  const extension = EXTENSION_PATTERN.exec(filename)?.[0];
+  return `asset${extension ?? (mediaType === "video" ? ".MOV" : "")}`;
 }
