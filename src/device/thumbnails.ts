@@ -13,6 +13,6 @@ export interface Thumbnails {
    * `MediaLibrary.isInCloud` first.
    */
   loadThumbnail: (asset: MediaRef, maxSize: number) => Promise<ImageHandle>;
-  /** Deletes every cached thumbnail and video poster, from disk and from memory. */
+  /** Deletes every cached thumbnail and video poster. Rejects when some may remain on disk. */
   clearCaches: () => Promise<void>;
 }

@@ -25,6 +25,8 @@ function createFixture(os: "android" | "ios") {
     loadImage: vi.fn(async () => createHandle({ width: 4000, height: 3000 })),
   };
   const expoImage = {
+    clearDiskCache: vi.fn(),
+    clearMemoryCache: vi.fn(),
     configureCache: vi.fn(),
     loadAsync: vi.fn().mockRejectedValue(new Error("not a bitmap")),
   };
@@ -37,7 +39,7 @@ function createFixture(os: "android" | "ios") {
     platform: { os },
     platformModule,
   } as never);
-  return { files, imaging, platformModule, rootUri, thumbnails };
+  return { expoImage, files, imaging, platformModule, rootUri, thumbnails };
 }
 
 test("an Android photo uses its MediaStore URI, versioned by modification time", () => {
@@ -73,12 +75,19 @@ test("iOS decodes PhotoKit's thumbnail instead of the full photo", async () => {
   expect(imaging.loadImage.mock.calls).toEqual([["data:image/jpeg;base64,AA=="]]);
 });
 
-test.each(["android", "ios"] as const)(
-  "%s resizes an image that cannot be subsampled",
-  async (os) => {
-    expect(await createFixture(os).thumbnails.loadThumbnail(PHOTO, 64)).toMatchObject({
-      width: 64,
-      height: 48,
-    });
-  },
-);
+test("iOS does not load the full photo, which may be in iCloud, when there is no thumbnail", async () => {
+  const { imaging, thumbnails } = createFixture("ios");
+  await expect(thumbnails.loadThumbnail(PHOTO, 64)).rejects.toThrow("no image");
+  expect(imaging.loadImage).not.toHaveBeenCalled();
+});
+
+test("Android resizes an image that cannot be subsampled", async () => {
+  const thumbnail = await createFixture("android").thumbnails.loadThumbnail(PHOTO, 64);
+  expect(thumbnail).toMatchObject({ width: 64, height: 48 });
+});
+
+test("clearCaches rejects when Android leaves the disk cache in place", async () => {
+  const { expoImage, thumbnails } = createFixture("android");
+  expoImage.clearDiskCache.mockResolvedValue(false);
+  await expect(thumbnails.clearCaches()).rejects.toThrow("no Android activity");
+});

@@ -30,7 +30,7 @@ interface ThumbnailModules {
 }
 
 export function createThumbnails(modules: ThumbnailModules): Thumbnails {
-  const { expoImage, files, fileSystem, imaging, platform } = modules;
+  const { expoImage, files, fileSystem, imaging, platform, platformModule } = modules;
   if (platform.os === "ios") expoImage.configureCache(IOS_IMAGE_CACHE_LIMITS);
   const posterCache = createPosterCache({
     files,
@@ -48,17 +48,23 @@ export function createThumbnails(modules: ThumbnailModules): Thumbnails {
       const poster = posterCache.getPosterUri(asset);
       return typeof poster === "string" ? poster : poster.then((uri) => uri ?? sourceUri);
     },
-    // The subsampled path rejects for an animated image, which Android does not load as a bitmap.
-    loadThumbnail: (asset, maxSize) =>
-      loadSubsampledImage(modules, asset, maxSize).catch(() =>
+    loadThumbnail: async (asset, maxSize) => {
+      if (platform.os === "ios") {
+        // For "ph://", `Image.loadAsync` ignores `maxWidth` and permits an iCloud download.
+        return imaging.loadImage(await platformModule.loadAssetThumbnail(asset.id, maxSize));
+      }
+      // The subsampled path rejects for an animated image, which Android does not load as a bitmap.
+      return loadSubsampledImage(modules, asset, maxSize).catch(() =>
         loadResizedImage(imaging, asset.uri, maxSize),
-      ),
+      );
+    },
     clearCaches: async () => {
-      await Promise.all([
-        posterCache.deleteAllPosters(),
+      const [isDiskCacheCleared] = await Promise.all([
         expoImage.clearDiskCache(),
         expoImage.clearMemoryCache(),
+        posterCache.deleteAllPosters(),
       ]);
+      if (!isDiskCacheCleared) throw new Error("clearDiskCache has no Android activity");
     },
   };
 }
@@ -74,14 +80,10 @@ function getSourceUri(asset: MediaRef, os: OperatingSystem): string {
 }
 
 async function loadSubsampledImage(
-  { expoImage, imaging, manipulator, platform, platformModule }: ThumbnailModules,
+  { expoImage, manipulator, platform }: ThumbnailModules,
   asset: MediaRef,
   maxSize: number,
 ): Promise<ImageHandle> {
-  if (platform.os === "ios") {
-    // `Image.loadAsync` requests a "ph://" asset at full size and caches that on disk.
-    return imaging.loadImage(await platformModule.loadAssetThumbnail(asset.id, maxSize));
-  }
   const image = await expoImage.loadAsync(
     { uri: getSourceUri(asset, platform.os) },
     { maxWidth: maxSize, maxHeight: maxSize },
