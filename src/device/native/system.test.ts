@@ -1,5 +1,6 @@
 import { expect, test, vi } from "vitest";
 
+import { CodedError } from "../errors";
 import { createSystem } from "./system";
 
 const createTestSystem = (os: string, modules: object) =>
@@ -24,6 +25,13 @@ test.each([
   await createTestSystem(os, { screenCapture }).setScreenCaptureBlocked(true);
   expect(screenCapture.preventScreenCaptureAsync).toHaveBeenCalledOnce();
   expect(screenCapture.enableAppSwitcherProtectionAsync).toHaveBeenCalledTimes(callCount);
+});
+
+test("unblocking capture succeeds after Android has destroyed the activity", async () => {
+  const error = new CodedError("ERR_MISSING_ACTIVITY", "no activity");
+  const screenCapture = { allowScreenCaptureAsync: () => Promise.reject(error) };
+  const system = createTestSystem("android", { screenCapture });
+  await expect(system.setScreenCaptureBlocked(false)).resolves.toBeUndefined();
 });
 
 test("releases the keep-awake tag that it acquired", async () => {

@@ -3,6 +3,7 @@ import type * as KeepAwake from "expo-keep-awake";
 import type * as ScreenCapture from "expo-screen-capture";
 import type { AppStateStatic, AppStateStatus, Linking } from "react-native";
 
+import { hasErrorCode } from "../errors";
 import type { AppState, System } from "../system";
 import type { PlatformInfo, PlatformModule } from "./platform";
 
@@ -55,7 +56,7 @@ export function createSystem(modules: SystemModules): System {
           await screenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY);
         await screenCapture.preventScreenCaptureAsync();
       } else {
-        await screenCapture.allowScreenCaptureAsync();
+        await screenCapture.allowScreenCaptureAsync().catch(ignoreMissingActivity);
         if (platform.os === "ios") await screenCapture.disableAppSwitcherProtectionAsync();
       }
     },
@@ -64,4 +65,9 @@ export function createSystem(modules: SystemModules): System {
 
 function convertAppState(status: AppStateStatus): AppState {
   return status === "active" || status === "background" ? status : "inactive";
+}
+
+/** FLAG_SECURE belongs to the activity's window, so a destroyed activity has nothing to clear. */
+function ignoreMissingActivity(error: unknown): void {
+  if (!hasErrorCode(error, "ERR_MISSING_ACTIVITY")) throw error;
 }
