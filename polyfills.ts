@@ -1,9 +1,5 @@
-// Globals that dependencies expect and Hermes lacks. index.ts imports this file before the app.
+// index.ts imports this file first, because fast-png needs a latin1 `TextDecoder` when it is loaded.
 import "expo";
-import { install } from "react-native-quick-crypto";
-
 import { addLatin1Support } from "./src/device/native/text-decoder";
 
-// Defines `crypto` for uuid.
-install();
 globalThis.TextDecoder = addLatin1Support(globalThis.TextDecoder);

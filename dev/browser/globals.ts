@@ -1,4 +1,4 @@
 import { Buffer } from "buffer/";
 
-// The phone entry installs the same global, which jpeg-js's encoder needs.
+// For the fake `Encoding`. The phone has no global `Buffer`.
 Object.assign(globalThis, { Buffer });
