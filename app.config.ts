@@ -74,7 +74,14 @@ const config: ExpoConfig = {
     ["expo-secure-store", { faceIDPermission: FACE_ID_USAGE }],
     ["expo-video", { supportsBackgroundPlayback: false, supportsPictureInPicture: false }],
     ["expo-dev-client", { addGeneratedScheme: isDevelopment }],
-    ["expo-build-properties", { android: { usesCleartextTraffic: isDevelopment } }],
+    [
+      "expo-build-properties",
+      {
+        android: { usesCleartextTraffic: isDevelopment },
+        // The iOS 27 SDK requires the UIKit scene lifecycle.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     [
       "expo-splash-screen",
       {
