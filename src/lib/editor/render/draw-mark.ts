@@ -17,8 +17,15 @@ function blendRow(
   const [red, green, blue] = INK_COLORS[ink];
   let target = row * rowBytes + left * BMP_PIXEL_BYTES;
   for (let column = left; column < right; column++, target += 3) {
-    const opacity = (coverage[column] as number) / 255;
-    if (opacity === 0) continue;
+    const alpha = coverage[column] as number;
+    if (alpha === 0) continue;
+    if (alpha === 255) {
+      pixels[target] = blue;
+      pixels[target + 1] = green;
+      pixels[target + 2] = red;
+      continue;
+    }
+    const opacity = alpha / 255;
     const remainder = 1 - opacity;
     pixels[target] = (pixels[target] as number) * remainder + blue * opacity;
     pixels[target + 1] = (pixels[target + 1] as number) * remainder + green * opacity;

@@ -23,6 +23,7 @@ export interface TileSource extends Size {
 const BLOCK_LENGTH = 16;
 /** Decoding one tile is the longest step of a render. */
 const MAX_TILE_PIXELS = 1024 * BLOCK_LENGTH;
+/** Above the saved quality, because contrast and saturation amplify the error of a tile. */
 const TILE_QUALITY = 0.98;
 /** Native threads cut and encode this many tiles ahead of the one that is being decoded. */
 const PREFETCH_COUNT = 3;
