@@ -13,6 +13,8 @@ import {
 import { runCheck, runExpo } from "./release-checks/run-check";
 
 const PREBUILD_INPUTS = ["app.config.ts", "assets", "modules", "package.json", "plugins"];
+const PLATFORMS = ["android", "ios"] as const;
+const LOCAL_MODULE_NAME = "glassine-platform";
 const RELEASE_SOURCE_SETS = ["main", "release"];
 
 interface LinkedLibrary {
@@ -71,7 +73,7 @@ void runCheck(async (projectDirectory) => {
     readFileSync(path.join(projectDirectory, name), "utf8");
   const { readAndroidManifestAsync } = AndroidConfig.Manifest;
 
-  const libraries = [...listLinkedLibraries("android"), ...listLinkedLibraries("ios")];
+  const libraries = PLATFORMS.flatMap(listLinkedLibraries);
   const libraryNames = [...new Set(libraries.map((library) => library.name))];
   const libraryManifests = await Promise.all(
     libraries
@@ -92,6 +94,9 @@ void runCheck(async (projectDirectory) => {
   ];
   if (!/^AsyncStorage_db_size_in_MB=/m.test(readProjectFile("android/gradle.properties"))) {
     violations.push("AsyncStorage_db_size_in_MB is missing from gradle.properties");
+  }
+  if (libraries.filter(({ name }) => name === LOCAL_MODULE_NAME).length < PLATFORMS.length) {
+    violations.push(`${LOCAL_MODULE_NAME} is not linked on both platforms`);
   }
   return violations;
 });

@@ -1,22 +1,27 @@
 import { expect, test } from "vitest";
 
 import { listPermissionExplanations } from "../../src/lib/privacy/permissions";
-import { findAndroidViolations, findIosViolations, findModuleViolations } from "./manifest-rules";
+import {
+  findAndroidViolations,
+  findIosViolations,
+  findModuleViolations,
+  REQUIRED_APPLICATION_ATTRIBUTES,
+} from "./manifest-rules";
 
 const REMOVED = { "tools:node": "remove" };
 
-function createManifest(attributesByPermission: Record<string, object>, allowBackup = "false") {
+function createManifest(attributesByPermission: Record<string, object>, applicationOverrides = {}) {
   const permissions = Object.entries(attributesByPermission).map(([name, attributes]) => ({
     $: { "android:name": `android.permission.${name}`, ...attributes },
   }));
-  const application = [{ $: { "android:allowBackup": allowBackup } }];
+  const application = [{ $: { ...REQUIRED_APPLICATION_ATTRIBUTES, ...applicationOverrides } }];
   return { manifest: { "uses-permission": permissions, application } } as never;
 }
 
-function createAppManifest(overrides = {}, allowBackup?: string) {
+function createAppManifest(overrides = {}, applicationOverrides = {}) {
   const names = listPermissionExplanations("android").flatMap((entry) => entry.androidPermissions);
   const explained = Object.fromEntries(names.map((name) => [name, {}]));
-  return createManifest({ ...explained, INTERNET: REMOVED, ...overrides }, allowBackup);
+  return createManifest({ ...explained, INTERNET: REMOVED, ...overrides }, applicationOverrides);
 }
 
 function createInfoPlist(overrides: Record<string, string>) {
@@ -53,9 +58,13 @@ test.each([
   expect(findAndroidViolations(createAppManifest(overrides), [])).toContain(expected);
 });
 
-test("reports enabled Android backup", () => {
-  expect(findAndroidViolations(createAppManifest({}, "true"), [])).toEqual([
-    'android:allowBackup is not "false"',
+test.each([
+  ["android:allowBackup", "true"],
+  ["android:dataExtractionRules", undefined],
+  ["android:requestLegacyExternalStorage", undefined],
+])("reports %s when it is %s", (name, value) => {
+  expect(findAndroidViolations(createAppManifest({}, { [name]: value }), [])).toEqual([
+    expect.stringContaining(`${name} is not`),
   ]);
 });
 

@@ -6,6 +6,14 @@ const PERMISSION_PREFIX = "android.permission.";
 const REMOTE_SERVICE_PATTERN =
   /^expo-(updates|insights|observe|notifications)$|code-?push|analytics|crashlytics|firebase|sentry|bugsnag|datadog|amplitude|mixpanel|posthog|appsflyer|segment\//;
 
+export const REQUIRED_APPLICATION_ATTRIBUTES = {
+  "android:allowBackup": "false",
+  // Device-to-device transfer ignores `allowBackup` on Android 12 and later.
+  "android:dataExtractionRules": "@xml/secure_store_data_extraction_rules",
+  // Without it, Android 10 refuses to open a library file by its path.
+  "android:requestLegacyExternalStorage": "true",
+};
+
 interface PermissionDeclaration {
   name: string;
   isRemoved: boolean;
@@ -50,8 +58,9 @@ export function findAndroidViolations(
   if (!declarations.some(({ name, isCapped }) => name === "READ_MEDIA_IMAGES" && !isCapped)) {
     violations.push("READ_MEDIA_IMAGES is not declared without android:maxSdkVersion");
   }
-  if (app.manifest.application?.[0]?.$["android:allowBackup"] !== "false") {
-    violations.push('android:allowBackup is not "false"');
+  const attributes = app.manifest.application?.[0]?.$;
+  for (const [name, value] of Object.entries(REQUIRED_APPLICATION_ATTRIBUTES)) {
+    if (attributes?.[name] !== value) violations.push(`${name} is not "${value}"`);
   }
   return violations;
 }
