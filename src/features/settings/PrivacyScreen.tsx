@@ -45,7 +45,7 @@ export function PrivacyScreen(): ReactNode {
           {os === "ios" && (
             <ListRow
               title="iCloud Photos"
-              description="If an item is kept only in iCloud, iOS itself may download it when you view, edit or share it."
+              description="If an item is kept only in iCloud, iOS itself may download it when you browse, open or play it."
             />
           )}
           <ListRow
