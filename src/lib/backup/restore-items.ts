@@ -1,4 +1,5 @@
 import type { Device } from "../../device/device";
+import { groupBy } from "../arrays";
 import { throwIfCancelled } from "../async/cancellation";
 import type { JobContext } from "../feedback/status";
 import { LowStorageError, runWithFreeSpace } from "../files/free-space";
@@ -24,15 +25,6 @@ function getIdentity({ originalName, sizeBytes, createdAt, sha256 }: VaultDetail
   return `${sha256} ${sizeBytes} ${createdAt} ${originalName}`;
 }
 
-function groupByIdentity(entries: readonly VaultEntry[]): Map<string, VaultEntry[]> {
-  const groups = new Map<string, VaultEntry[]>();
-  for (const entry of entries) {
-    const identity = getIdentity(entry.details);
-    groups.set(identity, [...(groups.get(identity) ?? []), entry]);
-  }
-  return groups;
-}
-
 /** Returns undefined for a missing or invalid thumbnail, which makes the vault render one. */
 function decodeThumbnail({ encoding }: Device, { thumbnail }: ItemMeta): Uint8Array | undefined {
   try {
@@ -51,7 +43,9 @@ export async function restoreItems(
   job: VaultJob,
   { file, password, signal, reportProgress, onEntry, onDamage }: RestoreRequest,
 ): Promise<BackupReport> {
-  const unmatchedEntries = groupByIdentity((await job.listEntries()).entries);
+  const unmatchedEntries = groupBy((await job.listEntries()).entries, ({ details }) =>
+    getIdentity(details),
+  );
   let progressText = "Reading the backup";
   let readBytes = 0;
 

@@ -2,6 +2,7 @@ import { createStore } from "zustand/vanilla";
 
 import type { MediaRef } from "../../device/media";
 import type { Unsubscribe } from "../../device/system";
+import { reuseIfEqual } from "../arrays";
 import { coalesceRuns } from "../async/coalesce";
 import type { CoreServices } from "../core-services";
 import { memoizeSelector } from "../memoize";
@@ -31,10 +32,6 @@ export interface Search {
 
 function createSearchableAlbum(album: NamedAlbum, findMembers: () => Bitset): SearchableAlbum {
   return { id: album.id, name: joinWords(splitWords(album.name)), findMembers };
-}
-
-function areListsEqual(first: readonly MediaRef[], second: readonly MediaRef[]): boolean {
-  return first.length === second.length && first.every((asset, index) => asset === second[index]);
 }
 
 export function createSearch(core: CoreServices, today: ReadonlyStore<number>): Search {
@@ -101,9 +98,7 @@ export function createSearch(core: CoreServices, today: ReadonlyStore<number>): 
       return memoizeSelector(
         () => inputStores.map((inputStore) => inputStore.getState()),
         () => {
-          const assets = runQuery(text, filters);
-          // A new array makes the grid lay itself out again.
-          if (!areListsEqual(assets, results)) results = assets;
+          results = reuseIfEqual(runQuery(text, filters), results);
           return results;
         },
       );

@@ -1,5 +1,6 @@
 import type { MediaRef, MediaType } from "../../../device/media";
 import type { OperatingSystem } from "../../../device/system";
+import { reuseIfEqual } from "../../arrays";
 import { visitInSlices } from "../../async/sliced-loop";
 import type { CoreServices } from "../../core-services";
 import { createScreenshotMatcher } from "../../library/device-albums";
@@ -23,16 +24,6 @@ export interface FileResults {
  */
 export function isFullyCompared(asset: MediaRef, os: OperatingSystem): boolean {
   return os !== "ios" || (asset.mediaType === "photo" && !asset.subtypes.includes("livePhoto"));
-}
-
-/** Keeps a list's identity, so that its grid is not laid out again during a scan. */
-function reuseIfEqual(
-  assets: readonly MediaRef[],
-  previous: readonly MediaRef[] = [],
-): readonly MediaRef[] {
-  const isEqual =
-    assets.length === previous.length && assets.every((asset, index) => asset === previous[index]);
-  return isEqual ? previous : assets;
 }
 
 async function collectDuplicateGroups(

@@ -1,6 +1,7 @@
 import { CodedError } from "../../../device/errors";
+import { groupBy } from "../../arrays";
 import type { MediaItem } from "../../grid/media-item";
-import type { VaultEntry, VaultFileRef, VaultListing } from "../storage/vault-entry";
+import type { VaultDetails, VaultEntry, VaultFileRef, VaultListing } from "../storage/vault-entry";
 
 const SHORT_ID_LENGTH = 8;
 
@@ -53,18 +54,32 @@ function createUnreadableItem(file: VaultFileRef, creationTime: number): VaultIt
   };
 }
 
-/** Assigns each clip to at most one still, because identical stills share a hash. */
+/**
+ * Assigns each clip to at most one still. Identical stills share a hash, so a clip goes first to the
+ * still that was hidden at the same time.
+ */
 function matchClips(entries: readonly VaultEntry[]): Map<string, VaultEntry> {
-  const clipsByStillHash = new Map<string, VaultEntry[]>();
-  for (const entry of entries) {
-    const { partOf } = entry.details;
-    if (partOf) clipsByStillHash.set(partOf, [...(clipsByStillHash.get(partOf) ?? []), entry]);
-  }
+  const clipsByStillHash = groupBy(
+    entries.filter(({ details }) => details.partOf),
+    ({ details }) => details.partOf,
+  );
+  const stills = entries.filter(
+    ({ details }) => !details.partOf && clipsByStillHash.has(details.sha256),
+  );
   const clipByStillId = new Map<string, VaultEntry>();
-  for (const { id, details } of entries) {
-    const clip = details.partOf ? undefined : clipsByStillHash.get(details.sha256)?.shift();
-    if (clip) clipByStillId.set(id, clip);
+
+  function assignClips(isMatch: (still: VaultDetails, clip: VaultDetails) => boolean): void {
+    for (const { id, details } of stills.filter((still) => !clipByStillId.has(still.id))) {
+      const clips = clipsByStillHash.get(details.sha256) ?? [];
+      const clip = clips.find((candidate) => isMatch(details, candidate.details));
+      if (!clip) continue;
+      clips.splice(clips.indexOf(clip), 1);
+      clipByStillId.set(id, clip);
+    }
   }
+
+  assignClips((still, clip) => still.addedAt === clip.addedAt);
+  assignClips(() => true);
   return clipByStillId;
 }
 
