@@ -45,6 +45,19 @@ test("the kept copy takes over the favorite and albums", async () => {
   expect(getMemberships("c.jpg")).toEqual({ isFavorite: true, isInAlbum: true });
 });
 
+test("the kept copy takes over an album's cover until Undo", async () => {
+  const { app, getAsset, trashCopies } = await createFixture();
+  const getCoverId = () => app.albums.store.getState()[0]!.coverAssetId;
+  const album = await app.albums.createAlbum("Family");
+  app.albums.updateAlbum(album.id, { coverAssetId: getAsset("b.jpg").id });
+
+  await trashCopies("b.jpg");
+  expect(getCoverId()).toBe(getAsset("a.jpg").id);
+
+  app.status.store.getState().message!.action!.onPress();
+  expect(getCoverId()).toBe(getAsset("b.jpg").id);
+});
+
 test("Undo takes them back from the kept copy", async () => {
   const { app, trashCopies, getMemberships } = await createFixture();
   await trashCopies("b.jpg", "c.jpg");

@@ -50,21 +50,27 @@ function findMissingKeptIds(
   });
 }
 
-/** Gives each kept copy its trashed twins' favorite and albums. Returns the function that undoes it. */
+/** Gives each kept copy the favorite, albums and covers of its duplicates. Returns the undo function. */
 function transferMemberships(
-  { favorites, albumItems }: CoreServices,
+  { favorites, albums, albumItems }: CoreServices,
   keptIds: KeptIds,
 ): () => void {
   const favoriteIds = findMissingKeptIds(keptIds, favorites.store.getState());
   const additions = [...albumItems.store.getState()]
     .map(([albumId, members]) => ({ albumId, assetIds: findMissingKeptIds(keptIds, members) }))
     .filter(({ assetIds }) => assetIds.length > 0);
+  const covers = albums.store.getState().flatMap(({ id, coverAssetId }) => {
+    const keptId = coverAssetId && keptIds.get(coverAssetId);
+    return keptId ? { id, coverAssetId, keptId } : [];
+  });
 
   favorites.setFavorite(favoriteIds, true);
   for (const { albumId, assetIds } of additions) albumItems.addAssets(albumId, assetIds);
+  for (const { id, keptId } of covers) albums.updateAlbum(id, { coverAssetId: keptId });
   return () => {
     favorites.setFavorite(favoriteIds, false);
     for (const { albumId, assetIds } of additions) albumItems.removeAssets(albumId, assetIds);
+    for (const { id, coverAssetId } of covers) albums.updateAlbum(id, { coverAssetId });
   };
 }
 
