@@ -1,6 +1,7 @@
 /** File systems allow 255 bytes. The rest is left for a suffix such as " (1)". */
 const MAX_FILENAME_BYTES = 240;
-const EXTENSION_PATTERN = /\.[A-Za-z0-9]{1,8}$/;
+/** Digits alone, as in "Scan 12.05.2024", are not an extension. */
+const EXTENSION_PATTERN = /\.(?!\d+$)[A-Za-z\d]{1,8}$/;
 /** Path separators, characters that FAT forbids, control characters and unpaired surrogates. */
 const FORBIDDEN_PATTERN = /[/\\:*?"<>|\p{Cc}\p{Cs}]/gu;
 

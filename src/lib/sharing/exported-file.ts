@@ -1,13 +1,10 @@
-import { filetypemime } from "magic-bytes.js";
-
 import type { Device } from "../../device/device";
 import type { MediaRef } from "../../device/media";
 import { runWithReader } from "../files/file-io";
 import { runWithFreeSpace } from "../files/free-space";
+import { detectFormat, MIME_PREFIXES, SIGNATURE_BYTES } from "../files/media-format";
 import { scanLocation } from "./location/scan-location";
 import type { LocationScan } from "./location/scan-location";
-
-const MAGIC_BYTE_COUNT = 100;
 
 /** An asset's current rendition, ready to be copied for the share sheet. */
 export interface ExportedFile {
@@ -20,9 +17,8 @@ export interface ExportedFile {
   location: LocationScan;
 }
 
-function detectMimeType(header: Uint8Array, asset: MediaRef): string {
-  const prefix = asset.mediaType === "video" ? "video/" : "image/";
-  return filetypemime(header).find((mimeType) => mimeType.startsWith(prefix)) ?? `${prefix}*`;
+function detectMimeType(header: Uint8Array, { mediaType }: MediaRef): string {
+  return detectFormat(header, mediaType).mime ?? `${MIME_PREFIXES[mediaType]}*`;
 }
 
 export async function exportFile(
@@ -41,7 +37,7 @@ export async function exportFile(
     uri,
     isTemporary: uri.startsWith(workDirectoryUri),
     sizeBytes: reader.sizeBytes,
-    mimeType: detectMimeType(await reader.read(0, MAGIC_BYTE_COUNT), asset),
+    mimeType: detectMimeType(await reader.read(0, SIGNATURE_BYTES), asset),
     location: await scanLocation(device, reader, asset.mediaType, signal),
   }));
 }

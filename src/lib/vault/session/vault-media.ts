@@ -3,11 +3,12 @@ import { throwIfCancelled } from "../../async/cancellation";
 import type { CoreServices } from "../../core-services";
 import type { StreamOptions } from "../../files/file-io";
 import { runWithFreeSpace } from "../../files/free-space";
+import { detectFormat } from "../../files/media-format";
 import { createBytesReader } from "../../metadata/byte-reader";
 import { readCaptureMetadata } from "../../metadata/capture-metadata";
 import type { ItemDetails } from "../../viewer/item-details";
 import type { Catalog } from "../storage/catalog";
-import { detectFormat, writePlaintextFile } from "../storage/plaintext-file";
+import { writePlaintextFile } from "../storage/plaintext-file";
 import type { VaultEntry } from "../storage/vault-entry";
 import { isDamageError, readThumbnail, streamContent } from "../storage/vault-file";
 import { createUriCache } from "./uri-cache";
@@ -72,7 +73,7 @@ export function createVaultMedia(
 
   async function readPhotoUri(item: VaultItem, maxBytes: number): Promise<string> {
     const bytes = await readPhotoBytes(item, maxBytes);
-    return device.imaging.createDataUri(bytes, detectFormat(bytes).mime ?? "image/jpeg");
+    return device.imaging.createDataUri(bytes, detectFormat(bytes, "photo").mime ?? "image/jpeg");
   }
 
   async function loadThumbnailUri(item: VaultItem): Promise<string> {

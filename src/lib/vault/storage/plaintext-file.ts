@@ -1,15 +1,14 @@
-import { filetypeinfo } from "magic-bytes.js";
-
-import type { FileSystem } from "../../../device/files";
 import { joinUri } from "../../../device/uri";
 import { runWithReader, runWithWriter } from "../../files/file-io";
 import type { StreamOptions } from "../../files/file-io";
 import { sanitizeFilename, splitFilename } from "../../files/filenames";
+import { detectFormat, SIGNATURE_BYTES } from "../../files/media-format";
 import type { VaultDetails } from "./vault-entry";
 import { streamContent } from "./vault-file";
 import type { VaultFile } from "./vault-file";
 
-const SIGNATURE_BYTES = 512;
+/** Omits TIFF, because RAW formats share its signature and need their own extensions. */
+const COMMON_EXTENSION_PATTERN = /^\.(jpe?g|png|gif|webp|avif|hei[cf]|hif|mp4|m4v|mov|3gpp?|3g2)$/i;
 const DEFAULT_EXTENSIONS = { photo: "jpg", video: "mp4" };
 
 interface PlaintextOptions extends StreamOptions {
@@ -19,20 +18,10 @@ interface PlaintextOptions extends StreamOptions {
   usesOriginalName?: boolean;
 }
 
-/** Identifies a file format by its first bytes. */
-export function detectFormat(bytes: Uint8Array): { mime?: string; extension?: string } {
-  return filetypeinfo(bytes.subarray(0, SIGNATURE_BYTES))[0] ?? {};
-}
-
-async function appendDetectedExtension(
-  files: FileSystem,
-  fileUri: string,
-  defaultExtension: string,
-): Promise<string> {
-  const bytes = await runWithReader(files, fileUri, (reader) => reader.read(0, SIGNATURE_BYTES));
-  const renamedUri = `${fileUri}.${detectFormat(bytes).extension ?? defaultExtension}`;
-  await files.moveFile(fileUri, renamedUri);
-  return renamedUri;
+/** False for no extension, and for other text after a dot, as in a JPEG named "Dr.Smith". */
+function isMediaExtension(extension: string, detectedExtension = ""): boolean {
+  const hasCommonFormat = COMMON_EXTENSION_PATTERN.test(`.${detectedExtension}`);
+  return hasCommonFormat ? COMMON_EXTENSION_PATTERN.test(extension) : extension !== "";
 }
 
 /**
@@ -51,7 +40,10 @@ export async function writePlaintextFile(
   await runWithWriter(files, fileUri, (writer) =>
     streamContent(file, sizeBytes, (chunk) => writer.write(chunk), streamOptions),
   );
-  // Digits alone, as in "Scan 12.05.2024", are not an extension.
-  if (/[a-z]/i.test(extension)) return fileUri;
-  return appendDetectedExtension(files, fileUri, DEFAULT_EXTENSIONS[mediaType]);
+  const header = await runWithReader(files, fileUri, (reader) => reader.read(0, SIGNATURE_BYTES));
+  const detectedExtension = detectFormat(header, mediaType).extension;
+  if (isMediaExtension(extension, detectedExtension)) return fileUri;
+  const renamedUri = `${fileUri}.${detectedExtension ?? DEFAULT_EXTENSIONS[mediaType]}`;
+  await files.moveFile(fileUri, renamedUri);
+  return renamedUri;
 }
