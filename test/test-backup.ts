@@ -1,7 +1,6 @@
 import fs from "node:fs";
 import path from "node:path";
 
-import type { JobStatus } from "../src/lib/feedback/status";
 import type { Services } from "../src/lib/services";
 import { PASSWORD, type TestItem } from "./backup-files";
 import type { RunningApp } from "./fault-sweep";
@@ -82,17 +81,4 @@ export async function importBackup(
   await pickBackup(running, backup);
   await running.app.backupImport.startImport(password);
   return running.app.backupImport.store.getState();
-}
-
-/** Calls `listener` once, when the status line first shows a job with `text`. */
-export function onceJobShows(
-  { status }: Services,
-  text: string,
-  listener: (job: JobStatus) => void,
-) {
-  const unsubscribe = status.store.subscribe(({ jobs: [job] }) => {
-    if (job?.text !== text) return;
-    unsubscribe();
-    listener(job);
-  });
 }

@@ -1,4 +1,6 @@
 import type { Device } from "../device/device";
+import { createSerialQueue } from "./async/serial-queue";
+import type { SerialQueue } from "./async/serial-queue";
 import { createSharedSwitch } from "./async/shared-switch";
 import type { SharedSwitch } from "./async/shared-switch";
 import { createAssetCaches } from "./cleaner/cache/asset-caches";
@@ -29,6 +31,8 @@ import { createTrash } from "./organize/trash";
 import type { Trash } from "./organize/trash";
 import { createSettings } from "./settings/settings";
 import type { Settings } from "./settings/settings";
+import { createSharedCopies } from "./sharing/shared-copies";
+import type { SharedCopies } from "./sharing/shared-copies";
 
 /** The services that every feature builds on. */
 export interface CoreServices {
@@ -37,7 +41,10 @@ export interface CoreServices {
   dialogs: Dialogs;
   settings: Settings;
   temporaryFiles: TemporaryFiles;
+  sharedCopies: SharedCopies;
   keepAwake: SharedSwitch;
+  /** Keeps a hide and a Trash deletion from showing their system prompts at the same time. */
+  enqueueDeletion: SerialQueue;
   library: Library;
   assetLists: AssetLists;
   assetOverrides: AssetOverrides;
@@ -80,7 +87,9 @@ export function createCoreServices(device: Device): CoreServices {
     dialogs: createDialogs(),
     settings,
     temporaryFiles: createTemporaryFiles(device),
+    sharedCopies: createSharedCopies(device),
     keepAwake: createSharedSwitch((isOn) => device.system.setKeepAwake(isOn)),
+    enqueueDeletion: createSerialQueue(),
     library,
     assetLists: createAssetLists({ library, favorites, trash, albumItems }),
     assetOverrides,

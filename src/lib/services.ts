@@ -50,7 +50,7 @@ export interface Services extends CoreServices {
 /** Resolves once stored values are loaded. The library's listing continues in the background. */
 export async function startServices(device: Device): Promise<Services> {
   const core = createCoreServices(device);
-  await Promise.all([core.loadValues(), core.temporaryFiles.deleteSharedCopies()]);
+  await Promise.allSettled([core.loadValues(), core.sharedCopies.sweepShares()]);
   void core.library.refreshAssets();
   void core.temporaryFiles.sweepFiles();
 

@@ -3,13 +3,13 @@ import fs from "node:fs";
 import { describe, expect, test } from "vitest";
 
 import { PASSWORD, readBackupBytes } from "../../../test/backup-files";
+import { runAtProgress } from "../../../test/run-at-progress";
 import {
   corruptVaultFile,
   createAppWithItems,
   createItems,
   exportBackup,
   hashItems,
-  onceJobShows,
   RESERVED_BYTES,
 } from "../../../test/test-backup";
 import { getStatusText, listLeftoverFiles, unlockVault } from "../../../test/test-vault";
@@ -63,7 +63,7 @@ describe("staging", () => {
 
   test("a lock does not interrupt it", async () => {
     const running = await createAppWithItems(ITEMS);
-    onceJobShows(running.app, "Checking 1 of 3", () => running.app.vault.lock());
+    runAtProgress(running.app, "Checking 1 of 3", () => running.app.vault.lock());
     expect((await readBackupBytes(await exportBackup(running))).intactCount).toBe(3);
   });
 
@@ -71,7 +71,7 @@ describe("staging", () => {
     "Cancel while %s leaves no file",
     async (verb) => {
       const { app, controls } = await createAppWithItems(ITEMS);
-      onceJobShows(app, `${verb} 2 of 3`, (job) => job.controller.abort());
+      runAtProgress(app, `${verb} 2 of 3`, (job) => job.controller.abort());
       await app.backupExport.startExport(PASSWORD);
       expect(getStatusText(app)).toBe("Export cancelled.");
       expect(listLeftoverFiles(controls)).toEqual([]);
@@ -80,7 +80,7 @@ describe("staging", () => {
 
   test("a file that does not read back is never offered", async () => {
     const { app, controls } = await createAppWithItems(ITEMS);
-    onceJobShows(app, "Encrypting 3 of 3", () => {
+    runAtProgress(app, "Encrypting 3 of 3", () => {
       const descriptor = fs.openSync(listLeftoverFiles(controls)[0]!, "r+");
       fs.writeSync(descriptor, "AAAAAAAA", 5000);
       fs.closeSync(descriptor);
@@ -165,7 +165,7 @@ describe("low storage", () => {
 
   test("a disk that fills in mid-write leaves no partial file", async () => {
     const { app, controls } = await createAppWithItems(ITEMS);
-    onceJobShows(app, "Encrypting 2 of 3", () => controls.setFreeBytes(0));
+    runAtProgress(app, "Encrypting 2 of 3", () => controls.setFreeBytes(0));
     await app.backupExport.startExport(PASSWORD);
     expect(getStatusText(app)).toContain("Not enough storage");
     expect(listLeftoverFiles(controls)).toEqual([]);

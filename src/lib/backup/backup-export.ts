@@ -111,6 +111,7 @@ export function createBackupExport(
         `A single file would need ${formatBytes(missingBytes)} more free space. Glassine can prepare ` +
         "smaller ones in turn, each a whole backup of its items. Save each one off this phone.",
       confirmLabel: `Export ${formatCount(partCount, "file")}`,
+      isDismissedOnLock: true,
     });
   }
 

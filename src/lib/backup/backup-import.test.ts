@@ -5,6 +5,7 @@ import { describe, expect, test } from "vitest";
 
 import { createBackupBytes, PASSWORD } from "../../../test/backup-files";
 import { getFixturePath, hasFixtures } from "../../../test/fixtures";
+import { runAtProgress } from "../../../test/run-at-progress";
 import {
   corruptVaultFile,
   createAppWithItems,
@@ -12,7 +13,6 @@ import {
   exportBackup,
   hashItems,
   importBackup,
-  onceJobShows,
   pickBackup,
   RESERVED_BYTES,
 } from "../../../test/test-backup";
@@ -148,7 +148,7 @@ describe("invalid input", () => {
     json.items[0].meta = json.items[1].meta;
     const running = await createVaultApp();
     let earlyError;
-    onceJobShows(running.app, "Importing 2 of 3", () => {
+    runAtProgress(running.app, "Importing 2 of 3", () => {
       earlyError = running.app.backupImport.store.getState().error;
     });
     const { result } = await importBackup(running, JSON.stringify(json));
@@ -183,7 +183,7 @@ describe("invalid input", () => {
 describe("interruption", () => {
   test("a cancelled import finishes without duplicates", async () => {
     const { app } = await createPickedImport();
-    onceJobShows(app, "Importing 2 of 3", (job) => job.controller.abort());
+    runAtProgress(app, "Importing 2 of 3", (job) => job.controller.abort());
     await app.backupImport.startImport(PASSWORD);
     await app.backupImport.startImport(PASSWORD);
     expect(getStatusText(app)).toBe("2 restored, 1 skipped, 0 damaged.");
@@ -192,7 +192,7 @@ describe("interruption", () => {
 
   test("a lock does not stop it", async () => {
     const { app } = await createPickedImport();
-    onceJobShows(app, "Importing 2 of 3", () => app.vault.lock());
+    runAtProgress(app, "Importing 2 of 3", () => app.vault.lock());
     await app.backupImport.startImport(PASSWORD);
     expect(await hashVaultContents(app)).toEqual(hashItems(ITEMS));
   });
@@ -201,7 +201,7 @@ describe("interruption", () => {
     const { app, controls } = await createPickedImport();
     void app.backupImport.startImport(PASSWORD);
     await new Promise((resolve) => {
-      onceJobShows(app, "Importing 2 of 3", () => resolve(app.backupImport.resetImport()));
+      runAtProgress(app, "Importing 2 of 3", () => resolve(app.backupImport.resetImport()));
     });
     expect(listVaultFiles(controls)).toHaveLength(1);
     expect(listLeftoverFiles(controls)).toEqual([]);
@@ -217,7 +217,7 @@ describe("interruption", () => {
   test("Cancel abandons a copy of the picked file that never ends", async () => {
     const running = await createVaultApp();
     running.app.device.sharing.importPickedFile = () => new Promise(() => {});
-    onceJobShows(running.app, "Opening the file", (job) => job.controller.abort());
+    runAtProgress(running.app, "Opening the file", (job) => job.controller.abort());
     await pickBackup(running, "{}");
     expect(getStatusText(running.app)).toBe("Import cancelled.");
   });

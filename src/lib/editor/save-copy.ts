@@ -14,6 +14,7 @@ const WORK_BYTES_PER_PIXEL = 4;
 /** The share of the progress bar before the final encoding, which reports no progress. */
 const RENDER_FRACTION = 0.95;
 const PROGRESS_TEXT = "Saving a copy";
+const MISSING_ORIGINAL_TEXT = "The original has left your library, so no copy was saved.";
 const FAILURE_TEXT = "The copy wasn't saved. Your edits are kept for another try.";
 
 interface SaveRequest {
@@ -57,7 +58,7 @@ async function createCopy(
  * null after a failure or a cancellation, which keep the recipe in `unsavedEdits`.
  */
 export async function saveCopy(services: Services, request: SaveRequest): Promise<MediaRef | null> {
-  const { enqueueExport, keepAwake, status, unsavedEdits } = services;
+  const { enqueueExport, keepAwake, library, status, unsavedEdits } = services;
   const { asset, recipe, onView } = request;
   unsavedEdits.discardRecipe(asset);
   const releaseKeepAwake = keepAwake.acquire();
@@ -71,6 +72,7 @@ export async function saveCopy(services: Services, request: SaveRequest): Promis
     unsavedEdits.keepRecipe(asset, recipe);
     const retry = { label: "Try again", onPress: () => void saveCopy(services, request) };
     if (isCancellation(error)) status.showMessage("Saving cancelled. Your edits are kept.", retry);
+    else if (!library.getAsset(asset.id)) status.showError(MISSING_ORIGINAL_TEXT);
     else status.showError(describeFailure(error) ?? FAILURE_TEXT, retry);
     return null;
   } finally {

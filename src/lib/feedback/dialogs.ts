@@ -2,9 +2,11 @@ import { createStore } from "zustand/vanilla";
 
 import type { ReadonlyStore } from "../store";
 
-interface DialogText {
+interface DialogOptions {
   title: string;
   message: string;
+  /** Set for a dialog that only the authenticated owner of the vault may answer. */
+  isDismissedOnLock?: boolean;
 }
 
 interface DialogButton {
@@ -12,16 +14,16 @@ interface DialogButton {
   variant: "filled" | "outlined" | "bare" | "destructive";
 }
 
-interface ChoiceRequest<Value> extends DialogText {
+interface ChoiceRequest<Value> extends DialogOptions {
   choices: readonly (DialogButton & { value: Value })[];
 }
 
-interface ConfirmationRequest extends DialogText {
+interface ConfirmationRequest extends DialogOptions {
   confirmLabel: string;
   isDestructive?: boolean;
 }
 
-export interface PendingDialog extends DialogText {
+export interface PendingDialog extends DialogOptions {
   buttons: readonly (DialogButton & { onPress: () => void })[];
   onDismiss: () => void;
 }
@@ -32,23 +34,24 @@ export interface Dialogs {
   /** Resolves to the pressed choice's value, or to null when the dialog is dismissed. */
   requestChoice: <const Value>(request: ChoiceRequest<Value>) => Promise<Value | null>;
   requestConfirmation: (request: ConfirmationRequest) => Promise<boolean>;
-  showNotice: (request: DialogText) => Promise<void>;
-  dismissAll: () => void;
+  showNotice: (request: DialogOptions) => Promise<void>;
 }
 
 export function createDialogs(): Dialogs {
   const store = createStore<readonly PendingDialog[]>(() => []);
 
-  function requestChoice<Value>(request: ChoiceRequest<Value>): Promise<Value | null> {
+  function requestChoice<Value>({
+    choices,
+    ...options
+  }: ChoiceRequest<Value>): Promise<Value | null> {
     return new Promise((resolve) => {
       function closeDialog(value: Value | null): void {
         store.setState((queue) => queue.filter((queued) => queued !== dialog), true);
         resolve(value);
       }
       const dialog: PendingDialog = {
-        title: request.title,
-        message: request.message,
-        buttons: request.choices.map(({ label, variant, value }) => ({
+        ...options,
+        buttons: choices.map(({ label, variant, value }) => ({
           label,
           variant,
           onPress: () => closeDialog(value),
@@ -62,9 +65,9 @@ export function createDialogs(): Dialogs {
   return {
     store,
     requestChoice,
-    async requestConfirmation({ confirmLabel, isDestructive, ...text }) {
+    async requestConfirmation({ confirmLabel, isDestructive, ...options }) {
       const isConfirmed = await requestChoice({
-        ...text,
+        ...options,
         choices: [
           { label: "Cancel", variant: "bare", value: false },
           { label: confirmLabel, variant: isDestructive ? "destructive" : "filled", value: true },
@@ -72,14 +75,11 @@ export function createDialogs(): Dialogs {
       });
       return isConfirmed === true;
     },
-    async showNotice(text) {
+    async showNotice(options) {
       await requestChoice({
-        ...text,
+        ...options,
         choices: [{ label: "Done", variant: "filled", value: null }],
       });
-    },
-    dismissAll() {
-      for (const dialog of store.getState()) dialog.onDismiss();
     },
   };
 }

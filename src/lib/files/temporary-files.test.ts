@@ -13,30 +13,46 @@ async function writeFileIn({ files }: Device, directoryUri: string) {
   );
 }
 
-async function startJobWithTwoFiles() {
+async function createFixture() {
   const { device, controls } = await createTestPhone();
   const temporaryFiles = createTemporaryFiles(device);
-  const workDirectory = await temporaryFiles.createWorkDirectory();
-  await writeFileIn(device, workDirectory.uri);
-  await writeFileIn(device, device.files.nativeTemporaryDirectoryUris[0]!);
-  return { device, controls, temporaryFiles, workDirectory };
+  const writeNativeFile = () => writeFileIn(device, device.files.nativeTemporaryDirectoryUris[0]!);
+
+  /** Runs a job with two temporary files, and resolves to the number left after `sweepFiles`. */
+  function sweepDuringJob(sweepFiles: () => Promise<void>) {
+    return temporaryFiles.runInWorkDirectory(async (directoryUri) => {
+      await writeFileIn(device, directoryUri);
+      await writeNativeFile();
+      await sweepFiles();
+      return controls.listAppFiles().length;
+    });
+  }
+  return { device, controls, temporaryFiles, writeNativeFile, sweepDuringJob };
 }
 
 test("a sweep skips the files of a running job", async () => {
-  const { controls, temporaryFiles } = await startJobWithTwoFiles();
-  await temporaryFiles.sweepFiles();
-  expect(controls.listAppFiles()).toHaveLength(2);
+  const { temporaryFiles, sweepDuringJob } = await createFixture();
+  expect(await sweepDuringJob(temporaryFiles.sweepFiles)).toBe(2);
 });
 
 test("a deferred sweep runs when the job ends", async () => {
-  const { controls, temporaryFiles, workDirectory } = await startJobWithTwoFiles();
-  await temporaryFiles.sweepFiles();
-  await workDirectory.release();
+  const { controls, temporaryFiles, sweepDuringJob } = await createFixture();
+  await sweepDuringJob(temporaryFiles.sweepFiles);
   expect(controls.listAppFiles()).toEqual([]);
 });
 
 test("a sweep after a restart deletes the files of a killed job", async () => {
-  const { device, controls } = await startJobWithTwoFiles();
-  await createTemporaryFiles(device).sweepFiles();
-  expect(controls.listAppFiles()).toEqual([]);
+  const { device, sweepDuringJob } = await createFixture();
+  expect(await sweepDuringJob(createTemporaryFiles(device).sweepFiles)).toBe(0);
+});
+
+test("a retained file, such as a shared backup, does not defer the sweep of native files", async () => {
+  const { device, controls, temporaryFiles, writeNativeFile } = await createFixture();
+  await writeFileIn(device, (await temporaryFiles.createWorkDirectory()).uri);
+  const retainedPaths = controls.listAppFiles();
+  await writeNativeFile();
+
+  await temporaryFiles.sweepFiles();
+
+  expect(controls.listAppFiles()).toEqual(retainedPaths);
 });

@@ -19,17 +19,13 @@ export interface TemporaryFiles {
   runInWorkDirectory: <Result>(task: (directoryUri: string) => Promise<Result>) => Promise<Result>;
   /** Deletes every temporary file that no running job owns. Never rejects. */
   sweepFiles: () => Promise<void>;
-  /** Holds copies for the share sheet, which Android apps may read after the sheet has closed. */
-  shareDirectoryUri: string;
-  /** Never rejects. */
-  deleteSharedCopies: () => Promise<void>;
 }
 
 export function createTemporaryFiles(device: Device): TemporaryFiles {
   const { files } = device;
   const workRootUri = joinUri(files.cacheDirectoryUri, "work");
-  const shareDirectoryUri = joinUri(files.cacheDirectoryUri, "share");
   const ownedUris = new Set<string>();
+  let runningTaskCount = 0;
   let isSweepPending = false;
 
   async function deleteEntry(uri: string): Promise<void> {
@@ -45,10 +41,10 @@ export function createTemporaryFiles(device: Device): TemporaryFiles {
     }
   }
 
-  /** A native temporary file has no known owner, so it is deleted only while no job runs. */
+  /** A native temporary file has no known owner, so it is deleted only while no task runs. */
   async function sweepNativeDirectory(directoryUri: string): Promise<void> {
     for (const name of await files.listDirectory(directoryUri)) {
-      if (ownedUris.size > 0) isSweepPending = true;
+      if (runningTaskCount > 0) isSweepPending = true;
       else await deleteEntry(joinUri(directoryUri, name));
     }
   }
@@ -84,6 +80,7 @@ export function createTemporaryFiles(device: Device): TemporaryFiles {
     createWorkDirectory,
     async runInWorkDirectory(task) {
       const directory = await createWorkDirectory();
+      runningTaskCount += 1;
       try {
         return await task(directory.uri);
       } catch (error) {
@@ -91,11 +88,10 @@ export function createTemporaryFiles(device: Device): TemporaryFiles {
         isSweepPending = true;
         throw error;
       } finally {
+        runningTaskCount -= 1;
         await directory.release();
       }
     },
     sweepFiles,
-    shareDirectoryUri,
-    deleteSharedCopies: () => deleteEntry(shareDirectoryUri),
   };
 }

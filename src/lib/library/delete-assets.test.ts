@@ -1,4 +1,6 @@
-import { expect, test } from "vitest";
+import { setImmediate } from "node:timers/promises";
+
+import { expect, test, vi } from "vitest";
 
 import { startTestApp } from "../../../test/test-app";
 import { createTestPhone } from "../../../test/test-phone";
@@ -51,4 +53,44 @@ test("access that narrows during a refused prompt erases no rows", async () => {
   });
   await deleteAssetBatch(app, assetIds);
   expect(app.favorites.store.getState().size).toBe(3);
+});
+
+test("the prompt waits until the user returns to the app", async () => {
+  const { app, controls, assetIds } = await startWithFavorites();
+  controls.enterBackground();
+
+  const deletion = deleteAssetBatch(app, assetIds);
+  await setImmediate();
+  expect(controls.listPrompts("delete")).toEqual([]);
+  controls.enterForeground();
+
+  expect((await deletion).deletedIds).toEqual(assetIds);
+});
+
+test("concurrent requests show their prompts one after the other", async () => {
+  const { app, controls, assetIds } = await startWithFavorites();
+  const openPromptCounts: number[] = [];
+  controls.answerAllPrompts("delete", async () => {
+    await setImmediate();
+    openPromptCounts.push(controls.listPrompts().filter(({ button }) => button === null).length);
+    return "Delete" as const;
+  });
+
+  await Promise.all(assetIds.map((assetId) => deleteAssetBatch(app, [assetId])));
+
+  expect(openPromptCounts).toEqual([1, 1, 1]);
+});
+
+test("a page that was read before the deletion does not bring the assets back", async () => {
+  const { app, assetIds } = await startWithFavorites();
+  const { listAssets } = app.device.media;
+  vi.spyOn(app.device.media, "listAssets").mockImplementationOnce(async (request) => {
+    const page = await listAssets(request);
+    await deleteAssetBatch(app, assetIds);
+    return page;
+  });
+
+  await app.library.refreshAssets();
+
+  expect(app.library.store.getState().assets).toEqual([]);
 });

@@ -53,6 +53,8 @@ export function createLibrary(
   }));
   /** Ids found by the latest listing, and ids imported since it started. */
   let presentIds = new Set<string>();
+  /** Ids removed since the latest listing started, which a page in flight may still contain. */
+  const removedIds = new Set<string>();
 
   function publishAssets(): void {
     store.setState({ assets: index.getAssets() });
@@ -66,13 +68,16 @@ export function createLibrary(
   /** Each publication lays the grid out again, so later pages wait until the count has doubled. */
   function handlePage(assets: readonly MediaRef[]): void {
     const isFirstPage = presentIds.size === 0;
-    addAssets(assets);
+    addAssets(removedIds.size === 0 ? assets : assets.filter(({ id }) => !removedIds.has(id)));
     const hasDoubled = index.getAssets().length >= 2 * store.getState().assets.length;
     if (isFirstPage || hasDoubled) publishAssets();
   }
 
   function removeAssets(assetIds: readonly string[]): void {
-    for (const assetId of assetIds) presentIds.delete(assetId);
+    for (const assetId of assetIds) {
+      presentIds.delete(assetId);
+      removedIds.add(assetId);
+    }
     index.removeAssets(assetIds);
     publishAssets();
   }
@@ -90,6 +95,7 @@ export function createLibrary(
 
     const canList = isAccessGranted(access);
     presentIds = new Set();
+    removedIds.clear();
     if (canList) await listAllAssets(device, handlePage);
     removeAssets(findUnlistedIds());
     if (access.level === "full") absentAssets.recordListing(presentIds);

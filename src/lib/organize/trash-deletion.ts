@@ -5,6 +5,7 @@ import type { JobContext } from "../feedback/status";
 import { formatCount, formatNumber } from "../format/quantities";
 import { getIds } from "../grid/media-item";
 import { DELETE_BATCH_SIZE, deleteAssetBatch } from "../library/delete-assets";
+import { eraseAssetData } from "../library/erase-asset-data";
 import { confirmDeletion } from "./deletion-confirmation";
 
 export interface TrashDeletion {
@@ -32,6 +33,8 @@ async function deleteInBatches(
       .filter((assetId) => trashTimes.has(assetId));
     const { deletedIds, remainingIds } = await deleteAssetBatch(core, batchIds);
     deletedCount += deletedIds.length;
+    // A write that fails on a full disk must not stop the deletion that frees it.
+    await Promise.allSettled([eraseAssetData(core, deletedIds)]);
     if (remainingIds.length > 0) break;
     // The rest of the batch had already left the device's library.
     core.library.removeAssets(batchIds);

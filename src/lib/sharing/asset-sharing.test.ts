@@ -4,6 +4,7 @@ import path from "node:path";
 import { describe, expect, test } from "vitest";
 
 import type { AssetInput } from "../../../dev/fakes/library/stored-assets";
+import { runAtProgress } from "../../../test/run-at-progress";
 import { startAppWithAssets } from "../../../test/test-app";
 import type { TestPhoneOptions } from "../../../test/test-phone";
 import { getStatusText, listLeftoverFiles } from "../../../test/test-vault";
@@ -118,4 +119,22 @@ test("more than 500 items are refused before any is copied", async () => {
   await app.assetSharing.shareAssets(await controls.addAssets(501));
   expect(getStatusText(app)).toBe("You can share up to 500 items at once. Select fewer.");
   expect(listLeftoverFiles(controls)).toEqual([]);
+});
+
+test("the share sheet waits until the user returns to the app", async () => {
+  const { app, controls, shareAll } = await createFixture([{}]);
+  runAtProgress(app, "Preparing to share", controls.enterBackground);
+
+  const sharing = shareAll();
+  await expect.poll(() => listLeftoverFiles(controls)).toHaveLength(1);
+  expect(controls.listPrompts("share")).toEqual([]);
+  controls.enterForeground();
+
+  expect(await sharing).toBe(true);
+});
+
+test("a name that ends in a date is shared whole", async () => {
+  const { listSharedNames, shareAll } = await createFixture([{ filename: "Scan 12.05.2024" }]);
+  await shareAll();
+  expect(listSharedNames()).toEqual(["Scan 12.05.2024.jpg"]);
 });

@@ -1,13 +1,13 @@
 import { hasErrorCode } from "../../device/errors";
 import type { MediaRef } from "../../device/media";
 import type { SharedFile } from "../../device/sharing";
-import { joinUri } from "../../device/uri";
 import { isCancellation, throwIfCancelled } from "../async/cancellation";
+import { waitForForeground } from "../async/foreground";
 import type { CoreServices } from "../core-services";
 import type { JobContext } from "../feedback/status";
 import { describeLowStorage, LowStorageError } from "../files/free-space";
 import { formatNumber } from "../format/quantities";
-import { createId } from "../ids";
+import { getIds } from "../grid/media-item";
 import { exportFile } from "./exported-file";
 import type { ExportedFile } from "./exported-file";
 import { requestLocationChoice } from "./location-choice";
@@ -15,8 +15,6 @@ import { stageFiles } from "./stage-files";
 
 /** Android passes the URIs in one transaction, which is limited to 1 MB. */
 const MAX_SHARE_COUNT = 500;
-/** An Android app may still be uploading a copy long after the share sheet has closed. */
-const COPY_RETENTION_MS = 3_600_000;
 
 export interface AssetSharing {
   /** Resolves to whether the share sheet was shown. Failures are reported in the status line. */
@@ -80,26 +78,15 @@ function prepareCopies(
   });
 }
 
-/** Each share has a directory whose name starts with its creation time. */
-async function deleteExpiredCopies({ device, temporaryFiles }: CoreServices): Promise<void> {
-  const { shareDirectoryUri } = temporaryFiles;
-  const expiryTime = device.system.getCurrentTime() - COPY_RETENTION_MS;
-  for (const name of await device.files.listDirectory(shareDirectoryUri)) {
-    if (Number.parseInt(name, 10) < expiryTime) {
-      await device.files.deleteEntry(joinUri(shareDirectoryUri, name));
-    }
-  }
-}
-
 async function showShareSheet(core: CoreServices, assets: readonly MediaRef[]): Promise<boolean> {
-  const { crypto, files, sharing, system } = core.device;
-  await deleteExpiredCopies(core);
-  const directoryName = `${system.getCurrentTime()}-${await createId(crypto)}`;
-  const directoryUri = joinUri(core.temporaryFiles.shareDirectoryUri, directoryName);
+  const { files, sharing, system } = core.device;
+  await core.sharedCopies.sweepShares();
+  const directoryUri = await core.sharedCopies.reserveDirectory(getIds(assets));
   let areCopiesInUse = false;
   try {
     const copies = await prepareCopies(core, assets, directoryUri);
     if (!copies) return false;
+    await waitForForeground(system);
     await sharing.shareFiles(copies);
     areCopiesInUse = system.os === "android";
     return true;

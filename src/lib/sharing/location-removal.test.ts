@@ -200,7 +200,7 @@ describe.skipIf(!hasFixtures)("files from real cameras", () => {
     "pixel4a-small.jpg",
   ])("%s, which has no coordinates, is shared with no question", async (name) => {
     const { app, assets } = await startAppWithAssets([getInput(name)]);
-    app.dialogs.store.subscribe(app.dialogs.dismissAll);
+    app.dialogs.store.subscribe(([dialog]) => dialog?.onDismiss());
     expect(await app.assetSharing.shareAssets(assets)).toBe(true);
   });
 });

@@ -2,6 +2,7 @@ import type { KeyValueStorage } from "../../device/storage";
 
 /** A UTF-16 code unit takes at most 3 bytes in UTF-8, so a chunk stays under 500 KB. */
 const MAX_CHUNK_LENGTH = 160_000;
+const QUARANTINE_KEY_PATTERN = /^unreadable:[^:]+:([^#]+)/;
 const POINTER_PATTERN = /^chunks:([ab]):(\d{1,4})$/;
 
 /** Stored under the value's own key when the value is split over several keys. */
@@ -84,4 +85,16 @@ export async function quarantineText(
     if (value !== null) await storage.setItem(`unreadable:${time}:${storedKey}`, value);
   }
   for (const storedKey of keys) await storage.removeItem(storedKey);
+}
+
+/** Replaces each quarantined value or chunk of `key` with the result of `redactText`. */
+export async function redactQuarantinedText(
+  storage: KeyValueStorage,
+  key: string,
+  redactText: (text: string) => string,
+): Promise<void> {
+  for (const storedKey of await storage.listKeys()) {
+    if (QUARANTINE_KEY_PATTERN.exec(storedKey)?.[1] !== key) continue;
+    await storage.setItem(storedKey, redactText((await storage.getItem(storedKey)) ?? ""));
+  }
 }

@@ -16,6 +16,7 @@ export function requestDelete(
       message: "Vault items don't go to Trash. Only a backup can bring them back.",
       confirmLabel: "Delete",
       isDestructive: true,
+      isDismissedOnLock: true,
     });
     if (!isConfirmed) return;
     onAccepted?.();
@@ -49,6 +50,7 @@ export async function requestLostFileRemoval(
     message: "This phone no longer has their key. The items that you can see in the vault stay.",
     confirmLabel: "Remove",
     isDestructive: true,
+    isDismissedOnLock: true,
   });
   if (!isConfirmed) return;
   try {

@@ -1,5 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
+import type { MediaRef } from "../../device/media";
+import { waitForForeground } from "../async/foreground";
 import { createSharedSwitch } from "../async/shared-switch";
 import type { SharedSwitch } from "../async/shared-switch";
 import type { CoreServices } from "../core-services";
@@ -26,6 +28,7 @@ const BIOMETRICS_CHANGED_NOTICE = {
   message:
     "A fingerprint or face was added or removed since you last used one here. Anyone enrolled on " +
     "this phone can open the vault, so check system Settings if that wasn't you.",
+  isDismissedOnLock: true,
 };
 
 interface VaultState {
@@ -38,6 +41,8 @@ export interface Vault {
   store: ReadonlyStore<VaultState>;
   flags: VaultFlags;
   pendingHides: PendingHides;
+  /** The asset that an unfinished Unhide has created, by the id of its vault file. */
+  pendingUnhides: Map<string, MediaRef>;
   /** Blocks screen capture while any vault screen holds it. */
   captureBlock: SharedSwitch;
   /** Shows one prompt. Rejects like `KeyManager.requestKeys`, and the vault then stays locked. */
@@ -81,9 +86,7 @@ export function createVault(core: CoreServices): Vault {
     if (!session) return;
     store.setState({ lockState: "locked", session: null });
     session.closeSession();
-    // Either may name a hidden item.
-    dialogs.dismissAll();
-    status.dismissMessage();
+    for (const dialog of dialogs.store.getState()) if (dialog.isDismissedOnLock) dialog.onDismiss();
     void core.temporaryFiles.sweepFiles();
   }
 
@@ -157,6 +160,7 @@ export function createVault(core: CoreServices): Vault {
     store,
     flags,
     pendingHides,
+    pendingUnhides: new Map(),
     captureBlock: createSharedSwitch((isOn) => device.system.setScreenCaptureBlocked(isOn)),
     unlock: (method = "biometric") => autoLock.runPrompt(() => unlock(method)),
     lock,
@@ -166,6 +170,7 @@ export function createVault(core: CoreServices): Vault {
     runJob,
     async authenticateAndRunJob(method, task) {
       if (store.getState().session) return runJob(task);
+      await waitForForeground(device.system);
       return runJobWithKeys((await keyManager.requestKeys(method)).keys, task);
     },
     runCommand,

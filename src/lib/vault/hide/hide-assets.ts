@@ -115,7 +115,7 @@ export async function hideAssets(
     }
     await vault.pendingHides.runWithRecords(mapAssetIdsByCopyId(copies), async () => {
       const encryptedCopies = await encryptCopies(copies);
-      // Android drops a prompt that is requested from the background, and never answers it.
+      // Another app can change an original for as long as this one is in the background.
       await waitForForeground(device.system);
       await deleteOriginals(await listUnchangedIds(encryptedCopies));
     });

@@ -2,6 +2,7 @@ import * as z from "zod";
 
 import { coalesceRuns } from "../../async/coalesce";
 import type { CoreServices } from "../../core-services";
+import { eraseAssetData } from "../../library/erase-asset-data";
 import { createMapSchema, omitKeys } from "../../storage/collections";
 import { createPersistedValue } from "../../storage/persisted-value";
 import type { VaultDirectory } from "../storage/vault-directory";
@@ -25,16 +26,14 @@ export interface PendingHides {
 }
 
 /** Erases what the app stores in plaintext about assets that have left the library. */
-async function eraseTraces(core: CoreServices, assetIds: readonly string[]): Promise<void> {
-  const { device, library, assetCaches, assetOverrides, assetTables, temporaryFiles } = core;
-  library.removeAssets(assetIds);
-  // Under limited access a missing asset may only have been deselected, and its rows must survive.
-  const hasFullAccess = (await device.media.getAccess()).level === "full";
-  for (const table of hasFullAccess ? assetTables : [assetCaches]) table.eraseRows(assetIds);
-  await device.thumbnails.clearCaches();
-  await device.files.deleteEntry(temporaryFiles.shareDirectoryUri);
-  await assetOverrides.flush();
-  await assetCaches.flush();
+async function erasePlaintextData(core: CoreServices, assetIds: readonly string[]): Promise<void> {
+  core.library.removeAssets(assetIds);
+  // Under limited access a missing asset may only have been deselected, so it keeps its favorite,
+  // albums and Trash row.
+  if ((await core.device.media.getAccess()).level === "full") {
+    for (const table of core.assetTables) table.eraseRows(assetIds);
+  }
+  await eraseAssetData(core, assetIds);
 }
 
 export function createPendingHides(core: CoreServices, directory: VaultDirectory): PendingHides {
@@ -63,7 +62,7 @@ export function createPendingHides(core: CoreServices, directory: VaultDirectory
   async function keepCopies(records: PendingRecords): Promise<void> {
     if (records.size === 0) return;
     const copiedAssetIds = (await listAllFiles()).flatMap(({ id }) => records.get(id) ?? []);
-    await eraseTraces(core, copiedAssetIds);
+    await erasePlaintextData(core, copiedAssetIds);
     await removeRecords([...records.keys()]);
   }
 

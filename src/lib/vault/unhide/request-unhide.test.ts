@@ -1,7 +1,7 @@
 import { randomBytes } from "node:crypto";
 import fs from "node:fs";
 
-import { describe, expect, test } from "vitest";
+import { describe, expect, test, vi } from "vitest";
 
 import type { RunningApp } from "../../../../test/fault-sweep";
 import { getFixturePath, hasFixtures } from "../../../../test/fixtures";
@@ -46,6 +46,11 @@ describe.each(["android", "ios"] as const)("on %s", (os) => {
     "a%20b?.jpeg",
     `${"長".repeat(80)}.jpg`,
     ".hidden.jpg",
+    "e\u0301te\u0301 🎂.jpg",
+    `${"a".repeat(251)}.jpg`,
+    "no extension",
+    "Scan 12.05.2024",
+    "Letter from Dr.Smith",
   ])("%s keeps its name, date and bytes through restarts", async (filename) => {
     let running = await createVaultApp({ os });
     const assets = await addPhotos(running, [{ filename, creationTime: CREATION_TIME }]);
@@ -57,6 +62,23 @@ describe.each(["android", "ios"] as const)("on %s", (os) => {
 
     expect(getStatusText(running.app)).toBe("1 item restored to your library");
     expect(describeLibrary(await restartVaultApp(running))).toEqual(expected);
+  });
+
+  test.each([
+    ["a date before 1970", { creationTime: Date.UTC(1958, 5, 1) }],
+    ["a date in the future", { creationTime: Date.UTC(2099, 5, 1) }],
+    ["no content", { bytes: new Uint8Array(0) }],
+    ["no extension and content that is no picture", { filename: "a", bytes: Buffer.from("{}") }],
+  ])("a file with %s comes back unchanged", async (_description, input) => {
+    const running = await createVaultApp({ os });
+    const assets = await addPhotos(running, [input]);
+    const expected = describeLibrary(running);
+    await requestHide(running.app, assets);
+
+    await unhideAll(running);
+
+    expect(getStatusText(running.app)).toBe("1 item restored to your library");
+    expect(describeLibrary(running)).toEqual(expected);
   });
 
   test.skipIf(!hasFixtures)("all 48 format samples survive hide, restart and Unhide", async () => {
@@ -197,4 +219,38 @@ test("a lock in the middle of Unhide does not stop it", async () => {
   await unhiding;
 
   expect(hashLibraryContents(running.controls)).toEqual(hashes);
+});
+
+describe("after an Unhide that failed once the library had its copy", () => {
+  async function failUnhide() {
+    const running = await createVaultApp();
+    const hashes = await hidePhotos(running, [{}]);
+    vi.spyOn(running.app.device.media, "exportAsset").mockRejectedValueOnce(new Error("I/O error"));
+    await unhideAll(running);
+    return { ...running, hashes, copyId: running.controls.listAssets()[0]!.id };
+  }
+
+  test("the next one adds no second copy", async () => {
+    const running = await failUnhide();
+
+    await unhideAll(running);
+
+    expect(hashLibraryContents(running.controls)).toEqual(running.hashes);
+    expect(listVaultFiles(running.controls)).toEqual([]);
+  });
+
+  test.each<[string, (running: RunningApp, copyId: string) => unknown]>([
+    ["edited", ({ controls }, copyId) => controls.editAsset(copyId)],
+    ["deleted", ({ controls }, copyId) => controls.deleteAsset(copyId)],
+    ["trashed", ({ app }, copyId) => app.trash.trashAssets([copyId])],
+  ])("the next one adds a new copy if that one was %s", async (_change, changeCopy) => {
+    const running = await failUnhide();
+    await changeCopy(running, running.copyId);
+
+    await unhideAll(running);
+
+    const { id } = running.controls.listAssets()[0]!;
+    expect(id).not.toBe(running.copyId);
+    expect([computeSha256(running.controls.readAssetBytes(id))]).toEqual(running.hashes);
+  });
 });

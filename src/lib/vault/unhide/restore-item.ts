@@ -7,6 +7,7 @@ import { getMainEntry } from "../session/vault-items";
 import type { VaultItem } from "../session/vault-items";
 import { writePlaintextFile } from "../storage/plaintext-file";
 import type { VaultDetails, VaultEntry } from "../storage/vault-entry";
+import type { VaultServices } from "../vault";
 import type { VaultJob } from "../vault-job";
 
 interface RestoreOptions extends StreamOptions {
@@ -18,7 +19,7 @@ function verifyAsset(
   { device, temporaryFiles }: CoreServices,
   asset: MediaRef,
   { sha256, sizeBytes }: VaultDetails,
-  options: StreamOptions,
+  options?: StreamOptions,
 ): Promise<void> {
   return temporaryFiles.runInWorkDirectory(async (directoryUri) => {
     const fileUri = await device.media.exportAsset(asset, directoryUri);
@@ -49,25 +50,52 @@ async function restoreMembership(
   }
 }
 
+/** Resolves to the asset that a failed Unhide of `entry` created, if it is intact and not trashed. */
+async function findEarlierAsset(
+  services: VaultServices,
+  entry: VaultEntry,
+): Promise<MediaRef | null> {
+  const { library, trash, vault } = services;
+  const asset = vault.pendingUnhides.get(entry.id);
+  if (!asset || !library.getAsset(asset.id) || trash.store.getState().has(asset.id)) return null;
+  return verifyAsset(services, asset, entry.details).then(
+    () => asset,
+    () => null,
+  );
+}
+
+function createAsset(
+  { device, temporaryFiles }: CoreServices,
+  job: VaultJob,
+  entry: VaultEntry,
+  options: StreamOptions,
+): Promise<MediaRef> {
+  return temporaryFiles.runInWorkDirectory(async (directoryUri) => {
+    const plaintextOptions = { ...options, directoryUri, usesOriginalName: true };
+    const fileUri = await writePlaintextFile(job.getFile(entry), entry.details, plaintextOptions);
+    return device.media.createAsset(fileUri);
+  });
+}
+
 async function restoreEntry(
-  core: CoreServices,
+  services: VaultServices,
   job: VaultJob,
   entry: VaultEntry,
   { onAssetCreated, ...options }: RestoreOptions,
 ): Promise<void> {
+  const { assetOverrides, vault } = services;
   const { details } = entry;
-  const asset = await core.temporaryFiles.runInWorkDirectory(async (directoryUri) => {
-    const plaintextOptions = { ...options, directoryUri, usesOriginalName: true };
-    const fileUri = await writePlaintextFile(job.getFile(entry), details, plaintextOptions);
-    return core.device.media.createAsset(fileUri);
-  });
+  const asset =
+    (await findEarlierAsset(services, entry)) ?? (await createAsset(services, job, entry, options));
+  vault.pendingUnhides.set(entry.id, asset);
   const { originalName: filename, createdAt: creationTime } = details;
-  core.assetOverrides.setDetails(asset, { filename, creationTime });
+  assetOverrides.setDetails(asset, { filename, creationTime });
   onAssetCreated(asset);
-  await core.assetOverrides.flush();
-  await verifyAsset(core, asset, details, { onBytesProcessed: options.onBytesProcessed });
-  await restoreMembership(core, asset.id, details);
+  await assetOverrides.flush();
+  await verifyAsset(services, asset, details, { onBytesProcessed: options.onBytesProcessed });
+  await restoreMembership(services, asset.id, details);
   await job.deleteFile(entry);
+  vault.pendingUnhides.delete(entry.id);
 }
 
 /**
@@ -75,12 +103,12 @@ async function restoreEntry(
  * `options.signal` is ignored after the first asset exists, so that Cancel leaves no duplicate.
  */
 export async function restoreItem(
-  core: CoreServices,
+  services: VaultServices,
   job: VaultJob,
   item: VaultItem,
   options: RestoreOptions,
 ): Promise<void> {
   const [, clip] = item.entries;
-  await restoreEntry(core, job, getMainEntry(item), options);
-  if (clip) await restoreEntry(core, job, clip, { ...options, signal: undefined });
+  await restoreEntry(services, job, getMainEntry(item), options);
+  if (clip) await restoreEntry(services, job, clip, { ...options, signal: undefined });
 }
