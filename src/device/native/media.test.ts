@@ -24,7 +24,7 @@ function createFixture(os: "android" | "ios", { permission = FULL, androidApiLev
       return queryAsset(this.id);
     }
   }
-  const files = { syncFile: vi.fn() };
+  const files = { getFileSize: async () => 4, syncFile: vi.fn() };
   const legacyApi = {
     createAssetAsync: vi.fn().mockResolvedValue({ id: "9", uri: "file:///DCIM/a #1.svg" }),
     getAlbumsAsync: vi.fn().mockResolvedValue([{ id: "1", title: "Trip" }]),

@@ -30,8 +30,10 @@ interface MediaModules extends AssetFileModules {
  */
 export function createMediaLibrary(modules: MediaModules): MediaLibrary {
   const { files, legacyApi, permissionsAndroid, platform, rootApi } = modules;
+  const fileAccess =
+    platform.os === "ios" ? createIosFileAccess(modules) : createAndroidFileAccess(files);
   return {
-    ...(platform.os === "ios" ? createIosFileAccess(modules) : createAndroidFileAccess(files)),
+    ...fileAccess,
     hasDeletePrompt: platform.os === "ios" || platform.androidApiLevel >= ANDROID_11_API_LEVEL,
     getAccess: () => getAccess(modules),
     requestAccess: async () =>
@@ -60,9 +62,10 @@ export function createMediaLibrary(modules: MediaModules): MediaLibrary {
     findExistingIds: async (assetIds) => [...(await findRootIds(modules, assetIds)).keys()],
     createAsset: async (fileUri) => {
       const asset = await createAsset(modules, fileUri);
-      // Android does not flush the new file, and Unhide deletes the only other copy next. Shared
-      // storage may refuse the flush, which leaves the asset intact.
-      if (platform.os === "android") await Promise.allSettled([files.syncFile(asset.uri)]);
+      // expo-media-library does not flush the new file, and Unhide deletes the only other copy next.
+      // The system may refuse to flush a file of its library, which leaves the asset intact.
+      const file = await fileAccess.getAssetFile(asset);
+      if (file) await Promise.allSettled([files.syncFile(file.uri)]);
       return asset;
     },
     deleteAssets: async (assetIds) => {
