@@ -25,11 +25,19 @@ const LIBRARY_SEGMENTS: readonly LibrarySegment[] = [
 export function Routes(): ReactNode {
   const accessLevel = useStore(useServices().library.store, (state) => state.access?.level);
   const isMotionReduced = useReducedMotion();
-  const viewerOptions = { animation: isMotionReduced ? "none" : "fade" } as const;
+  const screenOptions = {
+    headerShown: false,
+    animation: isMotionReduced ? "none" : "default",
+    // From iOS 26 the back swipe starts anywhere by default, and takes drags from sliders.
+    fullScreenGestureEnabled: false,
+  } as const;
+  const viewerOptions = {
+    animation: isMotionReduced ? "none" : "fade",
+    // The iOS back swipe would take page turns, and crop and pen drags, that start near the edge.
+    gestureEnabled: false,
+  } as const;
   return (
-    <Stack.Navigator
-      screenOptions={{ headerShown: false, animation: isMotionReduced ? "none" : "default" }}
-    >
+    <Stack.Navigator screenOptions={screenOptions}>
       {accessLevel === "full" || accessLevel === "limited" ? (
         <Stack.Screen name="Library">
           {() => <LibraryScreen segments={LIBRARY_SEGMENTS} />}
@@ -109,13 +117,13 @@ export function Routes(): ReactNode {
       />
       <Stack.Screen
         name="VaultViewer"
-        options={viewerOptions}
+        // A closing screen animates a native copy of its last frame, which would outlast a lock.
+        options={{ ...viewerOptions, animation: "none" }}
         getComponent={() => require("./src/features/vault/VaultViewerScreen").VaultViewerScreen}
       />
       <Stack.Screen
         name="Editor"
-        // From iOS 26 the back gesture can start anywhere, which would capture crop and pen drags.
-        options={{ ...viewerOptions, fullScreenGestureEnabled: false }}
+        options={viewerOptions}
         getComponent={() => require("./src/features/editor/EditorScreen").EditorScreen}
       />
     </Stack.Navigator>

@@ -31,7 +31,10 @@ function VaultViewer({ session, itemId }: { session: VaultSession; itemId: strin
 export function VaultViewerScreen({ navigation, route }: ScreenProps<"VaultViewer">): ReactNode {
   const isLocked = useStore(useServices().vault.store, (state) => state.session === null);
   useEffect(() => {
-    if (isLocked) navigation.popTo("Vault");
+    if (!isLocked) return undefined;
+    // Android keeps drawing a closing screen's views, so the picture is unmounted a frame earlier.
+    const frameId = requestAnimationFrame(() => navigation.popTo("Vault"));
+    return () => cancelAnimationFrame(frameId);
   }, [isLocked, navigation]);
   return (
     <VaultGate title="Vault">

@@ -21,8 +21,6 @@ export function Stage({ isEmpty, renderContent }: StageProps): ReactNode {
   const isFocused = useIsFocused();
   const [viewport, handleLayout] = useLayoutSize();
 
-  // The iOS back swipe would take the swipe to the previous item.
-  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
   useEffect(() => {
     if (isEmpty && isFocused) navigation.goBack();
   }, [isEmpty, isFocused, navigation]);
