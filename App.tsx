@@ -18,6 +18,7 @@ import { AppSwitcherCover } from "./src/actions/vault/AppSwitcherCover";
 import type { Device } from "./src/device/device";
 import { ServicesContext } from "./src/kit/hooks/use-services";
 import { DialogHost } from "./src/kit/overlays/DialogHost";
+import { ScreenReaderLayer } from "./src/kit/overlays/ScreenReaderLayer";
 import { darkTheme, lightTheme } from "./src/kit/theme/theme";
 import { fontFamily } from "./src/kit/theme/typography";
 import { FocusedScreenTheme } from "./src/kit/theme/ViewerTheme";
@@ -59,7 +60,9 @@ function AppContent({ services }: { services: Services }): ReactNode {
           <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
             <PaperProvider theme={theme}>
               <StatusBar style="auto" />
-              <Routes />
+              <ScreenReaderLayer>
+                <Routes />
+              </ScreenReaderLayer>
               <FocusedScreenTheme>
                 <AlbumPickerHost />
                 <DialogHost />

@@ -1,6 +1,5 @@
 import { useState } from "react";
 import type { ReactNode } from "react";
-import { Keyboard } from "react-native";
 
 import { Chip } from "../../kit/controls/Chip";
 import { Sheet } from "../../kit/overlays/Sheet";
@@ -16,11 +15,6 @@ interface SheetChipProps {
 export function SheetChip({ title, valueLabel, renderOptions }: SheetChipProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   function closeSheet(): void {
     setIsOpen(false);
   }
@@ -31,7 +25,7 @@ export function SheetChip({ title, valueLabel, renderOptions }: SheetChipProps):
         label={valueLabel ?? title}
         isSelected={valueLabel !== undefined}
         trailingIcon="chevron-down-outline"
-        onPress={openSheet}
+        onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <Sheet title={title} onDismiss={closeSheet}>

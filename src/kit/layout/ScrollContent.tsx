@@ -13,6 +13,8 @@ interface ScrollContentProps {
 export function ScrollContent({ contentStyle, children }: ScrollContentProps): ReactNode {
   return (
     <ScrollView
+      // Scrolls the focused field above the keyboard on iOS, as Android does on a resize.
+      automaticallyAdjustKeyboardInsets
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, contentStyle]}
     >

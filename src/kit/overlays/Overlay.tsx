@@ -1,5 +1,6 @@
+import { useLayoutEffect } from "react";
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Keyboard, KeyboardAvoidingView, useWindowDimensions, View } from "react-native";
 import type { StyleProp, ViewStyle } from "react-native";
 import { Modal, Portal } from "react-native-paper";
 import Animated, { FadeIn } from "react-native-reanimated";
@@ -8,6 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLayoutSize } from "../hooks/use-layout-size";
 import { durationMs, OVERLAY_SHADOW, size, space } from "../theme/metrics";
 import { createThemedStyles } from "../theme/themed-styles";
+import { ScreenReaderLayer } from "./ScreenReaderLayer";
 
 interface OverlayProps {
   /** The accessible name. */
@@ -31,37 +33,44 @@ export function Overlay({
   children,
 }: OverlayProps): ReactNode {
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const [availableSize, handleLayout] = useLayoutSize();
   // On iOS, Paper wraps the content in a view that does not shrink, so the limit is explicit.
   const maxHeight = (availableSize?.height ?? windowHeight) - top - bottom - 2 * space.page;
+  // `KeyboardAvoidingView` misses a keyboard that is already open. The portal's content mounts
+  // after this effect, so an `autoFocus` field in it keeps its focus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Portal>
-      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-        <Animated.View
-          entering={FadeIn.duration(durationMs.change)}
-          onLayout={handleLayout}
-          style={styles.fill}
-        >
-          <Modal
-            visible
-            onDismiss={onDismiss}
-            overlayAccessibilityLabel="Close"
-            style={containerStyle}
-            contentContainerStyle={styles.content}
+      <ScreenReaderLayer>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <Animated.View
+            entering={FadeIn.duration(durationMs.change)}
+            onLayout={handleLayout}
+            style={styles.fill}
           >
-            <View
-              role="dialog"
-              aria-modal
-              aria-label={label}
-              style={[styles.surface, { maxHeight }, surfaceStyle]}
+            <Modal
+              visible
+              onDismiss={onDismiss}
+              overlayAccessibilityLabel="Close"
+              // Paper applies the top and bottom insets only.
+              style={[{ marginLeft: left, marginRight: right }, containerStyle]}
+              contentContainerStyle={styles.content}
             >
-              {children}
-            </View>
-          </Modal>
-        </Animated.View>
-      </KeyboardAvoidingView>
+              <View
+                role="dialog"
+                aria-modal
+                aria-label={label}
+                style={[styles.surface, { maxHeight }, surfaceStyle]}
+              >
+                {children}
+              </View>
+            </Modal>
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </ScreenReaderLayer>
     </Portal>
   );
 }
