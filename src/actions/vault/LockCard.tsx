@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import type { SecurityLevel } from "../../device/authenticator";
 import { hasErrorCode } from "../../device/errors";
+import { AlertText } from "../../kit/controls/AlertText";
 import { Button } from "../../kit/controls/Button";
 import { Icon } from "../../kit/controls/Icon";
 import { Text } from "../../kit/controls/Text";
@@ -69,11 +70,7 @@ export function LockCard({ promptsOnMount }: { promptsOnMount: boolean }): React
         <Text color="textSecondary" isCentered>
           {message}
         </Text>
-        {errorText !== null && (
-          <Text role="alert" variant="note" color="danger" isCentered>
-            {errorText}
-          </Text>
-        )}
+        {errorText !== null && <AlertText isCentered>{errorText}</AlertText>}
         {securityLevel !== "none" && (
           <View style={styles.buttons}>
             <Button variant="filled" label="Unlock" onPress={() => unlockVault("biometric")} />

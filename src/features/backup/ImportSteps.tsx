@@ -2,8 +2,8 @@ import { useState } from "react";
 import type { ReactNode } from "react";
 import { Keyboard } from "react-native";
 
+import { AlertText } from "../../kit/controls/AlertText";
 import { Button } from "../../kit/controls/Button";
-import { Text } from "../../kit/controls/Text";
 import { useServices } from "../../kit/hooks/use-services";
 import { EmptyState } from "../../kit/layout/EmptyState";
 import { useAppNavigation } from "../../kit/routes";
@@ -37,9 +37,9 @@ export function PickStep({ error, isBusy }: StepProps): ReactNode {
         onPress={() => void pickFile()}
       />
       {error !== null && (
-        <Text role="alert" aria-live="polite" color="danger" isCentered>
+        <AlertText variant="body" isCentered>
           {error}
-        </Text>
+        </AlertText>
       )}
     </EmptyState>
   );

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 
 import type { MediaRef } from "../../device/media";
+import { AlertText } from "../../kit/controls/AlertText";
 import { Button } from "../../kit/controls/Button";
 import { Text } from "../../kit/controls/Text";
 import { useServices } from "../../kit/hooks/use-services";
@@ -38,9 +39,9 @@ export function CleanupBar({ selection, groups, onPress }: CleanupBarProps): Rea
   return (
     <View style={styles.bar}>
       {warning !== undefined && (
-        <Text role="alert" variant="note" color="warning" isCentered>
+        <AlertText color="warning" isCentered>
           {warning}
-        </Text>
+        </AlertText>
       )}
       <View style={styles.row}>
         {!hasFullLabel && (

@@ -55,7 +55,7 @@ export function RangeCalendar({
       <View style={styles.row}>
         {renderStepButton("Previous year", "play-back-outline", -12)}
         {renderStepButton("Previous month", "chevron-back-outline", -1)}
-        <Text variant="button" aria-live="polite" isCentered style={styles.fill}>
+        <Text variant="button" accessibilityLiveRegion="polite" isCentered style={styles.fill}>
           {formatMonth(monthTime)}
         </Text>
         {renderStepButton("Next month", "chevron-forward-outline", 1)}

@@ -18,6 +18,7 @@ export function ProgressBar({ label, fraction }: ProgressBarProps): ReactNode {
   const percent = Math.min(100, Math.round(fraction * 100) || 0);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

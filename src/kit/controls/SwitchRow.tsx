@@ -23,7 +23,8 @@ export function SwitchRow({ title, description, isOn, onChange }: SwitchRowProps
       onPress={() => onChange(!isOn)}
       trailing={
         <Switch
-          aria-label={title}
+          // The native switch ignores `aria-label`.
+          accessibilityLabel={title}
           value={isOn}
           onValueChange={onChange}
           color={palette.textSecondary}

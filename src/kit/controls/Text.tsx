@@ -7,6 +7,8 @@ import { usePalette } from "../theme/theme";
 import { MAX_FONT_SCALE, textStyles } from "../theme/typography";
 
 interface TextProps extends NativeTextProps {
+  /** Native text ignores it. Use `accessibilityLiveRegion`. */
+  "aria-live"?: never;
   variant?: keyof typeof textStyles;
   color?: ColorName;
   isCentered?: boolean;

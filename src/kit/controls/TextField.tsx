@@ -7,6 +7,7 @@ import { radius, size, space } from "../theme/metrics";
 import { usePalette } from "../theme/theme";
 import { createThemedStyles } from "../theme/themed-styles";
 import { MAX_FONT_SCALE, textStyles } from "../theme/typography";
+import { AlertText } from "./AlertText";
 import { Text } from "./Text";
 
 interface TextFieldProps extends Omit<TextInputProps, "style" | "onFocus" | "onBlur"> {
@@ -29,7 +30,7 @@ export function TextField({
   const styles = useStyles();
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
-  const hasError = Boolean(error);
+  const hasError = typeof error === "string";
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
@@ -50,11 +51,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      {hasError && (
-        <Text role="alert" aria-live="polite" variant="note" color="danger">
-          {error}
-        </Text>
-      )}
+      {hasError && <AlertText>{error}</AlertText>}
     </View>
   );
 }

@@ -1,18 +1,17 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import type { AccessibilityActionEvent } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 import type { SharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
+import { getAdjustableProps } from "../controls/adjustable-props";
 import { Icon } from "../controls/Icon";
 import { Text } from "../controls/Text";
 import { radius, size, space } from "../theme/metrics";
 import { createThemedStyles } from "../theme/themed-styles";
 
-const ADJUST_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 const ACCESSIBILITY_STEP = 0.05;
 
 interface ScrubberProps {
@@ -72,9 +71,8 @@ export function Scrubber({
     transform: [{ translateY: (dragFraction.get() ?? scrollFraction.get()) * trackHeight }],
   }));
 
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    const step = nativeEvent.actionName === "increment" ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP;
-    onScrub(clamp(scrollFraction.get() + step, 0, 1));
+  function scrubByStep(direction: number): void {
+    onScrub(clamp(scrollFraction.get() + direction * ACCESSIBILITY_STEP, 0, 1));
   }
 
   return (
@@ -88,15 +86,12 @@ export function Scrubber({
       )}
       <GestureDetector gesture={gesture}>
         <View
-          accessible
-          role="slider"
+          {...getAdjustableProps(scrubByStep)}
           aria-label="Scrubber"
           aria-valuemin={0}
           aria-valuemax={100}
           aria-valuenow={Math.round(announcedFraction * 100)}
           aria-valuetext={getLabel(announcedFraction)}
-          accessibilityActions={ADJUST_ACTIONS}
-          onAccessibilityAction={handleAccessibilityAction}
           style={styles.target}
         >
           <View style={styles.handle}>

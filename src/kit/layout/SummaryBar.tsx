@@ -19,7 +19,7 @@ export function SummaryBar({ text, isLive = true, children }: SummaryBarProps): 
       <Text
         variant="note"
         color="textSecondary"
-        aria-live={isLive ? "polite" : "off"}
+        accessibilityLiveRegion={isLive ? "polite" : "none"}
         style={styles.text}
       >
         {text}

@@ -61,6 +61,7 @@ export function VideoControls({
         max={duration}
         step={0}
         value={time}
+        valueText={formatDuration(time)}
         onChange={(targetTime) => {
           setDraggedTime(targetTime);
           seekTo(targetTime);
