@@ -104,12 +104,14 @@ export function SlideshowSetupScreen({
   return (
     <Screen header={header} footer={footer}>
       <ScrollContent>
-        <View style={styles.preview}>
-          {assets.slice(0, PREVIEW_COUNT).map((asset) => (
-            <View key={asset.id} style={styles.previewCell}>
-              <Thumbnail item={asset} source={thumbnailSource} />
-            </View>
-          ))}
+        <View style={styles.previewPadding}>
+          <View style={styles.preview}>
+            {assets.slice(0, PREVIEW_COUNT).map((asset) => (
+              <View key={asset.id} style={styles.previewCell}>
+                <Thumbnail item={asset} source={thumbnailSource} />
+              </View>
+            ))}
+          </View>
         </View>
         <SlideshowOptions />
       </ScrollContent>
@@ -118,12 +120,12 @@ export function SlideshowSetupScreen({
 }
 
 const useStyles = createThemedStyles((palette) => ({
+  // Yoga shrinks a stretched view that has both an aspect ratio and a margin.
+  previewPadding: { paddingHorizontal: space.page, paddingVertical: space.sm },
   preview: {
     flexDirection: "row",
     gap: space.xs / 2,
     aspectRatio: PREVIEW_ASPECT_RATIO,
-    marginHorizontal: space.page,
-    marginVertical: space.sm,
     overflow: "hidden",
     borderRadius: radius.container,
   },

@@ -6,6 +6,9 @@ import { Text } from "../controls/Text";
 import { useAppNavigation } from "../routes";
 import { size, space } from "../theme/metrics";
 
+/** A longer title is truncated. Native text ignores `minimumFontScale` and shrinks to 4 points. */
+const MAX_SHRINKING_TITLE_LENGTH = 24;
+
 interface HeaderProps {
   /** A string is shown as the screen's heading. */
   title: ReactNode;
@@ -37,8 +40,7 @@ export function Header({ title, leading = <BackButton />, children }: HeaderProp
             role="heading"
             variant="title"
             numberOfLines={1}
-            adjustsFontSizeToFit
-            minimumFontScale={0.7}
+            adjustsFontSizeToFit={title.length <= MAX_SHRINKING_TITLE_LENGTH}
           >
             {title}
           </Text>

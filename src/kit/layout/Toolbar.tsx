@@ -26,7 +26,14 @@ export function Toolbar({ commands }: { commands: readonly Command[] }): ReactNo
             style={styles.command}
           >
             <Icon name={command.icon} color={palette[color]} />
-            <Text variant="caption" color={color} isCentered>
+            <Text
+              variant="caption"
+              color={color}
+              isCentered
+              // With large text, a single word would otherwise break in the middle.
+              numberOfLines={command.label.includes(" ") ? 2 : 1}
+              adjustsFontSizeToFit
+            >
               {command.label}
             </Text>
           </Touchable>

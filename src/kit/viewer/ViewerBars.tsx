@@ -61,15 +61,18 @@ export function ViewerBars({ isVisible, pullDistance, top, bottom }: ViewerBarsP
     <LayoutAnimationConfig skipEntering skipExiting>
       <Animated.View pointerEvents="box-none" style={[styles.overlay, fadeStyle]}>
         {isFocused && !isVisible && <StatusBar hidden style="light" />}
-        {isVisible && (
-          <Animated.View
-            {...FADE_ANIMATIONS}
-            pointerEvents="box-none"
-            style={[styles.top, sideInsets, { top: insets.top }]}
-          >
-            {top}
-          </Animated.View>
-        )}
+        {/* An entering view keeps its first frame, and the inset grows as the status bar returns. */}
+        <View
+          collapsable={false}
+          pointerEvents="box-none"
+          style={[styles.topPosition, sideInsets, { top: insets.top }]}
+        >
+          {isVisible && (
+            <Animated.View {...FADE_ANIMATIONS} pointerEvents="box-none" style={styles.top}>
+              {top}
+            </Animated.View>
+          )}
+        </View>
         <View style={[sideInsets, !isVisible && { marginBottom: insets.bottom }]}>
           <FocusedStatusLine />
         </View>
@@ -88,10 +91,8 @@ export function ViewerBars({ isVisible, pullDistance, top, bottom }: ViewerBarsP
 
 const useStyles = createThemedStyles((palette) => ({
   overlay: { ...StyleSheet.absoluteFill, justifyContent: "flex-end" },
+  topPosition: { position: "absolute", left: space.md, right: space.md },
   top: {
-    position: "absolute",
-    left: space.md,
-    right: space.md,
     flexDirection: "row",
     justifyContent: "space-between",
     gap: space.sm,
