@@ -6,7 +6,8 @@ const ADJUST_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 export function getAdjustableProps(onAdjust: (direction: 1 | -1) => void): ViewProps {
   return {
     accessible: true,
-    role: "slider",
+    // `role: "slider"` does not set the iOS trait that enables the actions.
+    accessibilityRole: "adjustable",
     accessibilityActions: ADJUST_ACTIONS,
     onAccessibilityAction: ({ nativeEvent }) =>
       onAdjust(nativeEvent.actionName === "increment" ? 1 : -1),
