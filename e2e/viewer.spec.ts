@@ -167,6 +167,17 @@ test("a video plays with controls, and stops when it is swiped away", async ({ p
   await expect(video).toHaveCount(0);
 });
 
+test("a video that opens in the background stays paused", async ({ page, phone }) => {
+  await openViewer(page, phone, ["a.jpg", "b.mp4"], "a.jpg");
+  phone.controls.enterBackground();
+
+  await getButton(page, "Show b.mp4").tap();
+
+  await expect(page.locator("video")).toHaveJSProperty("readyState", 4);
+  await expect(page.locator("video")).toHaveJSProperty("currentTime", 0);
+  await expect(page.locator("video")).toHaveJSProperty("paused", true);
+});
+
 test("the viewer keeps its item while other apps change the library", async ({ page, phone }) => {
   const [firstAsset] = await openViewer(page, phone, PHOTOS, "b.jpg");
 

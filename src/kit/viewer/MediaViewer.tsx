@@ -7,6 +7,7 @@ import { formatDate, formatTime } from "../../lib/format/dates";
 import type { MediaItem } from "../../lib/grid/media-item";
 import type { Size } from "../../lib/viewer/geometry";
 import type { Command } from "../controls/command";
+import { useServices } from "../hooks/use-services";
 import { BackButton } from "../layout/Header";
 import { Toolbar } from "../layout/Toolbar";
 import type { MenuCommand } from "../overlays/MenuButton";
@@ -44,6 +45,7 @@ function ViewerContent<Item extends MediaItem>({
   commands,
   menuCommands = [],
 }: MediaViewerProps<Item> & { item: Item; viewport: Size }): ReactNode {
+  const { system } = useServices().device;
   const insets = useSafeAreaInsets();
   const [areBarsVisible, setAreBarsVisible] = useState(true);
   const [isInfoOpen, setIsInfoOpen] = useState(false);
@@ -61,8 +63,9 @@ function ViewerContent<Item extends MediaItem>({
     if (player) player.muted = isMuted;
   }, [player, isMuted]);
   useEffect(() => {
-    player?.play();
-  }, [player]);
+    // A video can finish opening after the app has left the screen, where nothing pauses it.
+    if (system.getAppState() === "active") player?.play();
+  }, [player, system]);
 
   const infoCommand: Command = {
     label: "Info",

@@ -86,6 +86,8 @@ export function useVideoPlayback<Item extends MediaItem>(
   const player = useVideoPlayer(uri ?? null, (createdPlayer) => {
     // AirPlay would show a vault video on another screen.
     createdPlayer.allowsExternalPlayback = false;
+    // The iOS default stops another app's music even for a muted video.
+    createdPlayer.audioMixingMode = "auto";
     if (uri) createdPlayer.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SECONDS;
   });
   const hasFailed = usePlayerFailure(player);
