@@ -8,9 +8,7 @@ export function createVaultSource(media: VaultMedia): ViewerSource<VaultItem> {
     cachePolicy: "none",
     getThumbnailUri: media.getThumbnailUri,
     getPhotoUri: media.loadPhotoUri,
-    openVideo: async (item, { signal, onProgress }) => ({
-      uri: await media.loadVideoUri(item, signal, onProgress),
-    }),
+    openVideo: (item, { signal, onProgress }) => media.loadVideoUri(item, signal, onProgress),
     loadDetails: media.loadDetails,
   };
 }

@@ -43,21 +43,17 @@ function useOpenedVideo<Item>(video: Item | undefined, source: ViewerSource<Item
       reportedPercent = percent;
     }
 
-    function publishError(error: unknown): undefined {
+    function publishError(error: unknown): void {
       const isStorageLow = error instanceof LowStorageError;
       publishState({
         errorMessage: isStorageLow ? describeLowStorage(error) : UNREADABLE_FILE_MESSAGE,
       });
     }
 
-    const opening = request.source
+    request.source
       .openVideo(request.video, { signal: controller.signal, onProgress })
-      .catch(publishError);
-    void opening.then((opened) => opened && publishState({ uri: opened.uri }));
-    return () => {
-      controller.abort();
-      void opening.then((opened) => opened?.release?.());
-    };
+      .then((uri) => publishState({ uri }), publishError);
+    return () => controller.abort();
   }, [request]);
 
   return result && result.request === request ? result.state : {};

@@ -7,12 +7,6 @@ import { useAssetThumbnailSource } from "../grid/thumbnail-source";
 import type { ThumbnailSource } from "../grid/thumbnail-source";
 import { useServices } from "../hooks/use-services";
 
-interface OpenedVideo {
-  uri: string;
-  /** Called once, when the video is no longer the current item. Must not reject. */
-  release?: () => unknown;
-}
-
 interface OpenVideoOptions {
   /** Aborted when the video is no longer the current item. */
   signal: AbortSignal;
@@ -24,8 +18,8 @@ interface OpenVideoOptions {
 export interface ViewerSource<Item> extends ThumbnailSource<Item> {
   /** Called for the current photo and its two neighbors. The image view never caches the result. */
   getPhotoUri: (item: Item) => string | Promise<string>;
-  /** Called for the current video only. */
-  openVideo: (item: Item, options: OpenVideoOptions) => Promise<OpenedVideo>;
+  /** Called for the current video only. Resolves to its URI. */
+  openVideo: (item: Item, options: OpenVideoOptions) => Promise<string>;
   /** Called when Info opens. */
   loadDetails: (item: Item) => Promise<ItemDetails>;
   /** Called when an item cannot be shown. */
@@ -39,7 +33,7 @@ export function useAssetViewerSource(): ViewerSource<MediaRef> {
     () => ({
       ...thumbnailSource,
       getPhotoUri: (asset) => asset.uri,
-      openVideo: async (asset) => ({ uri: await getPlayableUri(services.device.media, asset) }),
+      openVideo: (asset) => getPlayableUri(services.device.media, asset),
       loadDetails: (asset) => loadAssetDetails(services, asset),
       isInCloud: services.device.media.isInCloud,
     }),
