@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from "react";
+import { useCallback, useEffect, useMemo, useState } from "react";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
@@ -8,6 +8,7 @@ import { Button } from "../../kit/controls/Button";
 import { Text } from "../../kit/controls/Text";
 import { MediaGrid } from "../../kit/grid/MediaGrid";
 import { useAssetThumbnailSource } from "../../kit/grid/thumbnail-source";
+import { ALL_ASSETS, useAssetList } from "../../kit/hooks/use-asset-list";
 import { useServices } from "../../kit/hooks/use-services";
 import { EmptyState } from "../../kit/layout/EmptyState";
 import { Header } from "../../kit/layout/Header";
@@ -25,10 +26,10 @@ export function AlbumAddScreen({ navigation, route }: ScreenProps<"AlbumAdd">): 
   const { albumId } = route.params;
   const styles = useStyles();
   const services = useServices();
-  const { albumItems, albums, assetLists } = services;
+  const { albumItems, albums } = services;
   const thumbnailSource = useAssetThumbnailSource();
   const album = useStore(albums.store, (userAlbums) => findAlbum(userAlbums, albumId));
-  const visibleAssets = useSyncExternalStore(assetLists.subscribe, assetLists.getVisibleAssets);
+  const visibleAssets = useAssetList(ALL_ASSETS);
   const candidates = useMemo(() => {
     const members = albumItems.getMembers(albumId);
     return visibleAssets.filter((asset) => !members.has(asset.id));

@@ -1,7 +1,6 @@
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useStore } from "zustand";
 
 import { AlbumNameDialog } from "../../actions/albums/AlbumNameDialog";
 import { useDeviceAlbums, useUserAlbums } from "../../actions/albums/use-album-summaries";
@@ -9,7 +8,7 @@ import { Button } from "../../kit/controls/Button";
 import { Text } from "../../kit/controls/Text";
 import { CardList } from "../../kit/grid/CardList";
 import { GridPlaceholder } from "../../kit/grid/GridPlaceholder";
-import { useServices } from "../../kit/hooks/use-services";
+import { useIsLibraryLoading } from "../../kit/hooks/use-library-state";
 import { EmptyState } from "../../kit/layout/EmptyState";
 import { space } from "../../kit/theme/metrics";
 import type { AlbumSummary } from "../../lib/organize/album-summaries";
@@ -29,10 +28,10 @@ interface AlbumListProps {
 function AlbumList({ onCreateAlbum }: AlbumListProps): ReactNode {
   const userAlbums = useUserAlbums();
   const deviceAlbums = useDeviceAlbums();
-  const listingStatus = useStore(useServices().library.store, (state) => state.listingStatus);
+  const isLoading = useIsLibraryLoading();
 
   if (userAlbums.length === 0 && deviceAlbums.length === 0) {
-    if (listingStatus === "loading") return <GridPlaceholder />;
+    if (isLoading) return <GridPlaceholder />;
     return (
       <EmptyState icon="albums-outline" title={EMPTY_TITLE} message={EMPTY_MESSAGE}>
         <Button variant="filled" label="New album" onPress={onCreateAlbum} />

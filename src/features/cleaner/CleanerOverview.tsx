@@ -6,16 +6,14 @@ import { Icon } from "../../kit/controls/Icon";
 import { SegmentedControl } from "../../kit/controls/SegmentedControl";
 import { Text } from "../../kit/controls/Text";
 import { Touchable } from "../../kit/controls/Touchable";
-import { useAssetList } from "../../kit/hooks/use-asset-list";
+import { TRASHED_ASSETS, useAssetList } from "../../kit/hooks/use-asset-list";
 import { useTotalSize } from "../../kit/hooks/use-total-size";
 import { useAppNavigation } from "../../kit/routes";
 import { size, space } from "../../kit/theme/metrics";
 import type { Cleaner } from "../../lib/cleaner/cleaner";
 import type { CleanerCategory } from "../../lib/cleaner/reclaimable-bytes";
 import { formatBytes, formatCount } from "../../lib/format/quantities";
-import type { AssetListSource } from "../../lib/library/asset-lists";
 
-const TRASH: AssetListSource = { kind: "trash" };
 /** The totals and the tabs share one row on a screen that is wide enough for both. */
 const MIN_WIDTHS = { totals: 250, tabs: 340 };
 
@@ -28,7 +26,7 @@ const TABS = [
 
 function TrashLink(): ReactNode {
   const navigation = useAppNavigation();
-  const assets = useAssetList(TRASH);
+  const assets = useAssetList(TRASHED_ASSETS);
   const totalBytes = useTotalSize(assets);
   if (assets.length === 0) return null;
   return (

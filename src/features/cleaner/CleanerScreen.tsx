@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 
 import type { MediaRef } from "../../device/media";
 import { useKeepAwake } from "../../kit/hooks/use-keep-awake";
+import { useIsAccessLimited } from "../../kit/hooks/use-library-state";
 import { useServices } from "../../kit/hooks/use-services";
 import { Banner } from "../../kit/layout/Banner";
 import { Header } from "../../kit/layout/Header";
@@ -26,7 +27,7 @@ export function CleanerScreen(): ReactNode {
   const [category, setCategory] = useState<CleanerCategory>("duplicates");
   const fileResults = useStore(cleaner.fileScan.results);
   const similarGroups = useStore(cleaner.similarScan.results);
-  const isLimited = useStore(services.library.store, (state) => state.access?.level === "limited");
+  const isLimited = useIsAccessLimited();
   const isScanningFiles = useStore(cleaner.fileScan.job, (job) => job.status === "running");
   const isScanningPhotos = useStore(cleaner.similarScan.job, (job) => job.status === "running");
 

@@ -10,8 +10,8 @@ import { saveCopy } from "../../lib/editor/save-copy";
 import type { EditorSession } from "../../lib/editor/session";
 
 /**
- * Asks before Cancel, Android's back button or the iOS back gesture discards an edit. Returns the
- * handler of Save, which is undefined while there is no edit.
+ * Asks before Cancel or Android's back button discards an edit. Returns the handler of Save,
+ * which is undefined while there is no edit.
  */
 export function useEditorExit({ asset, history }: EditorSession): (() => void) | undefined {
   const services = useServices();

@@ -3,6 +3,7 @@ import { useStore } from "zustand";
 
 import { BackupReminderBanner } from "../../actions/BackupReminderBanner";
 import { Button } from "../../kit/controls/Button";
+import { useIsAccessLimited } from "../../kit/hooks/use-library-state";
 import { useServices } from "../../kit/hooks/use-services";
 import { Banner } from "../../kit/layout/Banner";
 import { requestFullAccess, selectMoreAssets } from "../../lib/library/media-access";
@@ -11,7 +12,7 @@ import { requestFullAccess, selectMoreAssets } from "../../lib/library/media-acc
 export function LibraryBanners(): ReactNode {
   const services = useServices();
   const { library } = services;
-  const isLimited = useStore(library.store, (state) => state.access?.level === "limited");
+  const isLimited = useIsAccessLimited();
   const hasFailed = useStore(library.store, (state) => state.listingStatus === "failed");
   return (
     <>

@@ -6,17 +6,15 @@ import { useStore } from "zustand";
 import type { AssetSelectionProps } from "../../actions/AssetSelectionScreen";
 import { SegmentedControl } from "../../kit/controls/SegmentedControl";
 import { AssetGrid } from "../../kit/grid/AssetGrid";
-import { useAssetList } from "../../kit/hooks/use-asset-list";
+import { ALL_ASSETS, useAssetList } from "../../kit/hooks/use-asset-list";
 import { EmptyState } from "../../kit/layout/EmptyState";
 import { space } from "../../kit/theme/metrics";
 import { findIndexBefore } from "../../lib/grid/media-item";
 import type { PeriodUnit } from "../../lib/grid/periods";
-import type { AssetListSource } from "../../lib/library/asset-lists";
 import { PeriodList } from "./PeriodList";
 
 type Grouping = PeriodUnit | "all";
 
-const ALL_ASSETS: AssetListSource = { kind: "all" };
 const SWITCH_WIDTH = 196;
 const GROUPING_OPTIONS: readonly { value: Grouping; label: string }[] = [
   { value: "year", label: "Years" },

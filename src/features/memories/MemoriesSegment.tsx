@@ -1,25 +1,22 @@
 import { useMemo } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { useStore } from "zustand";
 
 import { Text } from "../../kit/controls/Text";
 import { CardList } from "../../kit/grid/CardList";
 import { CoverCard } from "../../kit/grid/CoverCard";
 import { GridPlaceholder } from "../../kit/grid/GridPlaceholder";
 import { useAssetThumbnailSource } from "../../kit/grid/thumbnail-source";
-import { useAssetList } from "../../kit/hooks/use-asset-list";
-import { useServices } from "../../kit/hooks/use-services";
+import { ALL_ASSETS, useAssetList } from "../../kit/hooks/use-asset-list";
+import { useIsLibraryLoading } from "../../kit/hooks/use-library-state";
 import { useToday } from "../../kit/hooks/use-today";
 import { EmptyState } from "../../kit/layout/EmptyState";
 import { useAppNavigation } from "../../kit/routes";
 import { space } from "../../kit/theme/metrics";
 import { formatMonthDay } from "../../lib/format/dates";
 import { formatCount } from "../../lib/format/quantities";
-import type { AssetListSource } from "../../lib/library/asset-lists";
 import { listMemories } from "../../lib/memories/memories";
 
-const ALL_ASSETS: AssetListSource = { kind: "all" };
 const MIN_CARD_WIDTH = 280;
 const COVER_ASPECT_RATIO = 1.35;
 
@@ -29,10 +26,7 @@ export function MemoriesSegment(): ReactNode {
   const today = useToday();
   const thumbnailSource = useAssetThumbnailSource();
   const memories = useMemo(() => listMemories(assets, today), [assets, today]);
-  const isLoading = useStore(
-    useServices().library.store,
-    (state) => state.listingStatus === "loading",
-  );
+  const isLoading = useIsLibraryLoading();
 
   if (memories.length === 0) {
     if (isLoading) return <GridPlaceholder />;

@@ -1,4 +1,3 @@
-import { useSyncExternalStore } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
@@ -7,7 +6,7 @@ import { Icon } from "../../kit/controls/Icon";
 import type { IconName } from "../../kit/controls/Icon";
 import { ListRow } from "../../kit/controls/ListRow";
 import { Text } from "../../kit/controls/Text";
-import { useServices } from "../../kit/hooks/use-services";
+import { ALL_ASSETS, useAssetList } from "../../kit/hooks/use-asset-list";
 import { ScrollContent } from "../../kit/layout/ScrollContent";
 import { space } from "../../kit/theme/metrics";
 import { usePalette } from "../../kit/theme/theme";
@@ -16,8 +15,7 @@ import { formatMonthQuery } from "../../lib/search/keywords";
 /** What the screen shows before anything is typed. The month and the album are the user's own. */
 export function SearchExamples({ onPick }: { onPick: (query: string) => void }): ReactNode {
   const palette = usePalette();
-  const { assetLists } = useServices();
-  const [newestAsset] = useSyncExternalStore(assetLists.subscribe, assetLists.getVisibleAssets);
+  const [newestAsset] = useAssetList(ALL_ASSETS);
   const album = useUserAlbums().find(({ itemCount }) => itemCount > 0);
   const examples: { icon: IconName; query: string | undefined }[] = [
     { icon: "videocam-outline", query: "Videos last year" },

@@ -1,7 +1,6 @@
 import { memo, useCallback, useMemo, useState, useSyncExternalStore } from "react";
 import type { ReactNode } from "react";
 import { Keyboard } from "react-native";
-import { useStore } from "zustand";
 
 import type { AssetSelectionProps } from "../../actions/AssetSelectionScreen";
 import { PlaySlideshowButton } from "../../actions/PlaySlideshowButton";
@@ -10,6 +9,7 @@ import { Button } from "../../kit/controls/Button";
 import { GridPlaceholder } from "../../kit/grid/GridPlaceholder";
 import { MediaGrid } from "../../kit/grid/MediaGrid";
 import { useAssetThumbnailSource } from "../../kit/grid/thumbnail-source";
+import { useIsAccessLimited, useIsLibraryLoading } from "../../kit/hooks/use-library-state";
 import { useServices } from "../../kit/hooks/use-services";
 import { EmptyState } from "../../kit/layout/EmptyState";
 import { SummaryBar } from "../../kit/layout/SummaryBar";
@@ -83,18 +83,18 @@ export const SearchResults = memo(function SearchResults({
   selection,
   onFiltersChange,
 }: SearchResultsProps): ReactNode {
-  const { library, search } = useServices();
+  const { search } = useServices();
   const selector = useMemo(() => search.createSelector(text, filters), [search, text, filters]);
   const assets = useSyncExternalStore(search.subscribe, selector);
   const isIndexCurrent = useSyncExternalStore(search.subscribe, search.isIndexCurrent);
-  const listingStatus = useStore(library.store, (state) => state.listingStatus);
-  const isLimited = useStore(library.store, (state) => state.access?.level === "limited");
+  const isLoading = useIsLibraryLoading();
+  const isLimited = useIsAccessLimited();
 
   if (assets.length > 0) {
     const queryKey = JSON.stringify([text, filters]);
     return <ResultGrid assets={assets} queryKey={queryKey} selection={selection} />;
   }
-  if (!isIndexCurrent || listingStatus === "loading") return <GridPlaceholder />;
+  if (!isIndexCurrent || isLoading) return <GridPlaceholder />;
   const message = isLimited
     ? "Search covers only the photos you selected for Glassine."
     : "Try fewer words, or search by file name, album, month or year.";

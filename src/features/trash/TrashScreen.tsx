@@ -10,6 +10,7 @@ import { Button } from "../../kit/controls/Button";
 import { GridPlaceholder } from "../../kit/grid/GridPlaceholder";
 import { MediaGrid } from "../../kit/grid/MediaGrid";
 import { useAssetThumbnailSource } from "../../kit/grid/thumbnail-source";
+import { useIsLibraryLoading } from "../../kit/hooks/use-library-state";
 import { useServices } from "../../kit/hooks/use-services";
 import { useToday } from "../../kit/hooks/use-today";
 import { useTotalSize } from "../../kit/hooks/use-total-size";
@@ -73,8 +74,8 @@ function TrashGrid({ assets, selection }: TrashGridProps): ReactNode {
 }
 
 function EmptyTrash(): ReactNode {
-  const listingStatus = useStore(useServices().library.store, (state) => state.listingStatus);
-  if (listingStatus === "loading") return <GridPlaceholder />;
+  const isLoading = useIsLibraryLoading();
+  if (isLoading) return <GridPlaceholder />;
   return (
     <EmptyState
       icon="trash-outline"

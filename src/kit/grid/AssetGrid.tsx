@@ -1,11 +1,10 @@
 import { useCallback } from "react";
 import type { ReactNode } from "react";
-import { useStore } from "zustand";
 
 import type { MediaRef } from "../../device/media";
 import type { AssetListSource } from "../../lib/library/asset-lists";
 import { useAssetList } from "../hooks/use-asset-list";
-import { useServices } from "../hooks/use-services";
+import { useIsLibraryLoading } from "../hooks/use-library-state";
 import { useAppNavigation } from "../routes";
 import { GridPlaceholder } from "./GridPlaceholder";
 import { MediaGrid } from "./MediaGrid";
@@ -26,10 +25,7 @@ export function AssetGrid({ source, emptyState, ...gridProps }: AssetGridProps):
   const navigation = useAppNavigation();
   const assets = useAssetList(source);
   const thumbnailSource = useAssetThumbnailSource();
-  const isLoading = useStore(
-    useServices().library.store,
-    (state) => state.listingStatus === "loading",
-  );
+  const isLoading = useIsLibraryLoading();
   const openViewer = useCallback(
     (asset: MediaRef) => navigation.navigate("Viewer", { source, assetId: asset.id }),
     [navigation, source],

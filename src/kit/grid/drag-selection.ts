@@ -1,4 +1,5 @@
 import type { FlashListRef } from "@shopify/flash-list";
+import { clamp } from "react-native-reanimated";
 
 import type { System } from "../../device/system";
 import { findItemIndex, findRowAtOffset } from "../../lib/grid/grid-geometry";
@@ -32,8 +33,8 @@ export interface DragSelection {
 }
 
 function getScrollStep(y: number, viewportHeight: number): number {
-  const topDepth = Math.min(1, Math.max(0, 1 - y / EDGE_HEIGHT));
-  const bottomDepth = Math.min(1, Math.max(0, 1 - (viewportHeight - y) / EDGE_HEIGHT));
+  const topDepth = clamp(1 - y / EDGE_HEIGHT, 0, 1);
+  const bottomDepth = clamp(1 - (viewportHeight - y) / EDGE_HEIGHT, 0, 1);
   return (bottomDepth - topDepth) * MAX_SCROLL_PER_FRAME;
 }
 
