@@ -57,7 +57,7 @@ const useStyles = createThemedStyles((palette) => ({
     flexShrink: 1,
     alignItems: "center",
     gap: space.xs / 2,
-    minWidth: size.touchTarget + space.sm,
+    minWidth: size.touchTarget,
     paddingHorizontal: space.xs / 2,
     paddingTop: space.sm,
     paddingBottom: space.xs,
