@@ -1,6 +1,6 @@
 import { defineConfig } from "@playwright/test";
 
-import { CHROMIUM_ARGS, findChromium } from "./e2e/support/chromium";
+import { CHROMIUM_ARGS, findChromium, PHONE_SCREEN } from "./e2e/support/chromium";
 import type { TestOptions } from "./e2e/support/test";
 
 export default defineConfig<TestOptions>({
@@ -12,10 +12,7 @@ export default defineConfig<TestOptions>({
   expect: { timeout: 15_000 },
   reporter: "list",
   use: {
-    viewport: { width: 390, height: 844 },
-    hasTouch: true,
-    isMobile: true,
-    locale: "en-US",
+    ...PHONE_SCREEN,
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
     launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGS },

@@ -13,6 +13,13 @@ export const CHROMIUM_ARGS = [
   "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1",
 ];
 
+export const PHONE_SCREEN = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  isMobile: true,
+  locale: "en-US",
+};
+
 /** Returns CHROMIUM_PATH, or else the first Chromium on PATH. */
 export function findChromium(): string {
   const directories: string[] = (process.env.PATH ?? "").split(path.delimiter);
