@@ -97,13 +97,18 @@ export async function hideAssets(
     return assetIds;
   }
 
-  async function deleteOriginals(assetIds: readonly string[]): Promise<void> {
+  async function deleteOriginals(copies: readonly PlannedCopy[]): Promise<void> {
+    if (copies.length === 0) return;
+    if (!(await confirmDeletion(core, copies.length))) {
+      result.refusedCount += copies.length;
+      return;
+    }
+    // Another app can change an original for as long as this one is in the background.
+    await waitForForeground(device.system);
+    const assetIds = await listUnchangedIds(copies);
     throwIfCancelled(context.signal);
-    if (assetIds.length === 0) return;
-    const { remainingIds } = (await confirmDeletion(core, assetIds.length))
-      ? await deleteAssetBatch(core, assetIds)
-      : { remainingIds: assetIds };
-    result.hiddenCount += assetIds.length - remainingIds.length;
+    const { deletedIds, remainingIds } = await deleteAssetBatch(core, assetIds);
+    result.hiddenCount += deletedIds.length;
     result.refusedCount += remainingIds.length;
   }
 
@@ -114,10 +119,7 @@ export async function hideAssets(
       await yieldIfDue();
     }
     await vault.pendingHides.runWithRecords(mapAssetIdsByCopyId(copies), async () => {
-      const encryptedCopies = await encryptCopies(copies);
-      // Another app can change an original for as long as this one is in the background.
-      await waitForForeground(device.system);
-      await deleteOriginals(await listUnchangedIds(encryptedCopies));
+      await deleteOriginals(await encryptCopies(copies));
     });
   }
 

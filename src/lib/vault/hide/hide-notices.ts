@@ -6,6 +6,8 @@ import type { HidePlan } from "./hide-plan";
 const FIRST_HIDE_NOTICE =
   "Hidden items are encrypted and exist only on this phone. Uninstalling Glassine or clearing " +
   "its data destroys the vault, so export a backup first.";
+const DEVICE_ALBUM_NOTICE =
+  "Unhidden items return to the albums you made in Glassine, but not to your phone's own albums.";
 const LOCATION_NOTICE =
   "Android is withholding photo locations from Glassine, so any saved location will be lost. " +
   "To keep it, allow all photo access in system Settings first.";
@@ -22,7 +24,7 @@ export async function listHideNotices(
 ): Promise<string[]> {
   const livePhotoCount = plannedAssets.filter(({ asset }) => isLivePhoto(asset)).length;
   const notices: string[] = [];
-  if (isFirstHide) notices.push(FIRST_HIDE_NOTICE);
+  if (isFirstHide) notices.push(FIRST_HIDE_NOTICE, DEVICE_ALBUM_NOTICE);
   if (!(await media.hasLocationAccess())) notices.push(LOCATION_NOTICE);
   if (system.os === "ios") notices.push(IOS_RENDITION_NOTICE);
   if (livePhotoCount > 0) {

@@ -3,7 +3,9 @@ import { randomBytes } from "node:crypto";
 import { describe, expect, test } from "vitest";
 
 import { runAtProgress } from "../../../../test/run-at-progress";
+import { startAppWithAssets } from "../../../../test/test-app";
 import { RESERVED_BYTES } from "../../../../test/test-backup";
+import { pressDialogButton } from "../../../../test/test-dialogs";
 import {
   addPhotos,
   createVaultApp,
@@ -16,6 +18,7 @@ import {
   listVaultItems,
   unlockVault,
 } from "../../../../test/test-vault";
+import { waitForState } from "../../../../test/wait-for-state";
 import { DELETE_BATCH_SIZE } from "../../library/delete-assets";
 import { requestHide } from "./request-hide";
 
@@ -323,6 +326,20 @@ test("without a system delete prompt, refusing the app's own changes nothing", a
 
   expect(running.controls.listAssets()).toHaveLength(1);
   expect(listVaultFiles(running.controls)).toEqual([]);
+});
+
+test("an original that is edited during the app's own delete prompt is not deleted", async () => {
+  const { app, assets, controls } = await startAppWithAssets([{}]);
+  controls.setDeletePrompt(false);
+  const hiding = requestHide(app, assets);
+  await pressDialogButton(app, "Move to vault");
+  await waitForState(app.dialogs.store, (queue) => queue.length > 0);
+
+  await controls.editAsset(assets[0]!.id, { bytes: randomBytes(9000) });
+  await pressDialogButton(app, "Delete");
+  await hiding;
+
+  expect(controls.listAssets()).toHaveLength(1);
 });
 
 test("a copy that fails verification leaves the original alone", async () => {

@@ -12,8 +12,8 @@ import type { VaultEntry } from "./vault-entry";
 const FIRST_PAGE_SIZE = 64;
 const PAGE_SIZE = 250;
 
-function getStorageKey(key: VaultKey, pageIndex: number): string {
-  return `vault-list:v1:${key.id}:${pageIndex}`;
+function getKeyPrefix(key: VaultKey): string {
+  return `vault-list:v1:${key.id}:`;
 }
 
 function splitIntoPages(entries: readonly VaultEntry[]): VaultEntry[][] {
@@ -37,7 +37,7 @@ export function createEntryCache(device: Device): EntryCache {
 
   /** A page that fails to decrypt is quarantined, like every other unreadable stored value. */
   async function readPage(key: VaultKey, pageIndex: number): Promise<VaultEntry[] | null> {
-    const storageKey = getStorageKey(key, pageIndex);
+    const storageKey = getKeyPrefix(key) + pageIndex;
     const text = await readText(storage, storageKey);
     if (text === null) return null;
     try {
@@ -53,7 +53,7 @@ export function createEntryCache(device: Device): EntryCache {
   }
 
   async function writePage(key: VaultKey, pageIndex: number, page: VaultEntry[]): Promise<void> {
-    const storageKey = getStorageKey(key, pageIndex);
+    const storageKey = getKeyPrefix(key) + pageIndex;
     const json = new TextEncoder().encode(JSON.stringify(page));
     const associatedData = encoding.encodeLatin1(storageKey);
     const encrypted = await encryptBytes(device.crypto, key.bytes, json, associatedData);
@@ -61,9 +61,12 @@ export function createEntryCache(device: Device): EntryCache {
   }
 
   async function removePages(key: VaultKey, firstPageIndex: number): Promise<void> {
-    const storedKeys = await storage.listKeys();
-    for (let index = firstPageIndex; storedKeys.includes(getStorageKey(key, index)); index += 1) {
-      await storage.removeItem(getStorageKey(key, index));
+    const keyPrefix = getKeyPrefix(key);
+    for (const storedKey of await storage.listKeys()) {
+      if (!storedKey.startsWith(keyPrefix)) continue;
+      // The key of a chunk has a suffix after the page index.
+      const pageIndex = Number.parseInt(storedKey.slice(keyPrefix.length), 10);
+      if (pageIndex >= firstPageIndex) await storage.removeItem(storedKey);
     }
   }
 
