@@ -33,11 +33,11 @@ async function launchApp(os: OperatingSystem, stateDirectory: string) {
   const injector = new FaultInjector(device);
   const app = await startServices(injector.device);
   await injector.waitUntilIdle();
-  async function terminate() {
+  async function terminateApp() {
     await injector.killProcess();
     app.stopServices();
   }
-  return { app, controls, injector, terminate };
+  return { app, controls, injector, terminateApp };
 }
 
 /** Resolves to false when the operation ends before call `callIndex`. */
@@ -55,7 +55,7 @@ async function runWithFault(sweep: FaultSweep, stateDirectory: string, callIndex
     injector.disarmFault();
 
     if (sweep.kind === "kill") {
-      await running.terminate();
+      await running.terminateApp();
       running = await launchApp(os, stateDirectory);
     }
     await sweep.verify(running);
@@ -64,7 +64,7 @@ async function runWithFault(sweep: FaultSweep, stateDirectory: string, callIndex
     const fault = `"${sweep.kind}" at call ${callIndex} (${injector.faultedCallName})`;
     throw new Error(`The sweep failed after ${fault}.`, { cause });
   } finally {
-    await running.terminate();
+    await running.terminateApp();
   }
 }
 

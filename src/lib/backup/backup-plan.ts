@@ -1,4 +1,5 @@
 import { LowStorageError } from "../files/free-space";
+import { formatLocalTimestamp } from "../format/dates";
 import { getItemBytes } from "../vault/session/vault-items";
 import type { VaultItem } from "../vault/session/vault-items";
 import type { VaultEntry } from "../vault/storage/vault-entry";
@@ -29,7 +30,7 @@ export function estimateBackupBytes(items: readonly VaultItem[]): number {
 export function splitIntoParts(items: readonly VaultItem[], usableBytes: number): VaultItem[][] {
   if (estimateBackupBytes(items) <= usableBytes) return [[...items]];
 
-  // The other half is for the copy that a folder or a receiving app makes on the same disk.
+  // The other half is for the copy that a picked directory or a receiving app makes on the same disk.
   const maxPartBytes = usableBytes / 2;
   const parts: VaultItem[][] = [];
   let partBytes = Infinity;
@@ -50,11 +51,6 @@ export function splitIntoParts(items: readonly VaultItem[], usableBytes: number)
 
 /** "glassine-backup-2027-01-08-140509.json" in local time, with "-2-of-3" for one of several files. */
 export function createBackupFilename(time: number, partNumber: number, partCount: number): string {
-  const localTime = new Date(time);
-  localTime.setUTCMinutes(localTime.getUTCMinutes() - localTime.getTimezoneOffset());
-  const timestamp = localTime
-    .toISOString()
-    .replace("T", "-")
-    .replace(/:|\..*/g, "");
+  const timestamp = formatLocalTimestamp(time).replace("T", "-").replaceAll(":", "");
   return `glassine-backup-${timestamp}${partCount > 1 ? `-${partNumber}-of-${partCount}` : ""}.json`;
 }

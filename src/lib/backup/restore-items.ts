@@ -3,7 +3,7 @@ import { groupBy } from "../arrays";
 import { throwIfCancelled } from "../async/cancellation";
 import type { JobContext } from "../feedback/status";
 import { LowStorageError, runWithFreeSpace } from "../files/free-space";
-import { formatNumber } from "../format/quantities";
+import { formatCountOfTotal } from "../format/quantities";
 import type { VaultDetails, VaultEntry } from "../vault/storage/vault-entry";
 import { isDamageError, verifyFile } from "../vault/storage/vault-file";
 import type { VaultJob } from "../vault/vault-job";
@@ -91,7 +91,7 @@ export async function restoreItems(
 
   async function mergeItem(meta: ItemMeta, streamContent: ContentStream): Promise<void> {
     throwIfCancelled(signal);
-    progressText = `Importing ${formatNumber(meta.index + 1)} of ${formatNumber(meta.count)}`;
+    progressText = `Importing ${formatCountOfTotal(meta.index + 1, meta.count)}`;
     onBytesProcessed(0);
 
     const candidates = unmatchedEntries.get(getIdentity(meta)) ?? [];

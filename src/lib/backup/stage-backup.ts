@@ -6,7 +6,7 @@ import type { JobContext } from "../feedback/status";
 import { runWithWriter } from "../files/file-io";
 import type { StreamOptions } from "../files/file-io";
 import { runWithFreeSpace } from "../files/free-space";
-import { formatNumber } from "../format/quantities";
+import { formatCountOfTotal } from "../format/quantities";
 import { getIds } from "../grid/media-item";
 import type { VaultItem } from "../vault/session/vault-items";
 import type { VaultEntry } from "../vault/storage/vault-entry";
@@ -68,7 +68,7 @@ export function createBackupStager(
     return items.flatMap((item, index) => {
       let text: string | undefined;
       function onBytesProcessed(byteCount: number): void {
-        text ??= `${verb} ${formatNumber(index + 1)} of ${formatNumber(items.length)}`;
+        text ??= `${verb} ${formatCountOfTotal(index + 1, items.length)}`;
         processedBytes += byteCount;
         reportProgress(text, processedBytes / totalBytes);
       }

@@ -1,6 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
 import { isCancellation } from "../async/cancellation";
+import { createSerialQueue } from "../async/serial-queue";
 import type { Status } from "../feedback/status";
 import { describeLowStorage, LowStorageError } from "../files/free-space";
 import type { ReadonlyStore } from "../store";
@@ -23,7 +24,7 @@ export interface TaskQueue {
 
 export function createTaskQueue(status: Status, failureTexts: FailureTexts): TaskQueue {
   const taskCount = createStore(() => 0);
-  let latestTask = Promise.resolve();
+  const enqueueTask = createSerialQueue();
   let jobSignal: AbortSignal | null = null;
 
   function reportFailure(error: unknown, failureText: string): void {
@@ -38,11 +39,9 @@ export function createTaskQueue(status: Status, failureTexts: FailureTexts): Tas
       const { jobs } = status.store.getState();
       jobs.find(({ controller }) => controller.signal === jobSignal)?.controller.abort();
       taskCount.setState((count) => count + 1);
-      latestTask = latestTask
-        .then(task)
+      return enqueueTask(task)
         .catch((error: unknown) => reportFailure(error, failureText))
         .finally(() => taskCount.setState((count) => count - 1));
-      return latestTask;
     },
     runJob: (text, task, options) =>
       status.runJob(

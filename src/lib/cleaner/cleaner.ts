@@ -4,6 +4,7 @@ import { shallow } from "zustand/vanilla/shallow";
 import type { MediaRef } from "../../device/media";
 import type { Unsubscribe } from "../../device/system";
 import { coalesceRuns } from "../async/coalesce";
+import { createSerialQueue } from "../async/serial-queue";
 import type { CoreServices } from "../core-services";
 import type { ReadonlyStore } from "../store";
 import type { AssetGroup } from "./asset-groups";
@@ -40,14 +41,8 @@ export interface Cleaner {
 
 export function createCleaner(core: CoreServices): Cleaner {
   const locatedAssets = new WeakSet<MediaRef>();
-  let latestCollection: Promise<unknown> = Promise.resolve();
-
-  /** Concurrent collections would double each time slice and delay the first results. */
-  function enqueueCollection<Results>(collectResults: () => Promise<Results>): Promise<Results> {
-    const collection = latestCollection.then(collectResults, collectResults);
-    latestCollection = collection;
-    return collection;
-  }
+  // Concurrent collections would double each time slice and delay the first results.
+  const enqueueCollection = createSerialQueue();
 
   const fileScan = createScan<FileResults>(core, {
     storageKey: "file-scan",

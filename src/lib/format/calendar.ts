@@ -1,3 +1,4 @@
+const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 86_400_000;
 
 /** Returns the first instant of the local day that contains `time`. */
@@ -18,4 +19,9 @@ export function getYearStart(time: number): number {
 /** Counts local midnights from `startTime` to `endTime`. Rounding absorbs daylight saving time. */
 export function countCalendarDays(startTime: number, endTime: number): number {
   return Math.round((getDayStart(endTime) - getDayStart(startTime)) / MS_PER_DAY);
+}
+
+/** Returns how far the local clock is ahead of UTC at `time`. */
+export function getUtcOffsetMs(time: number): number {
+  return -new Date(time).getTimezoneOffset() * MS_PER_MINUTE;
 }

@@ -1,6 +1,4 @@
-import { countCalendarDays } from "./calendar";
-
-const MS_PER_MINUTE = 60_000;
+import { countCalendarDays, getUtcOffsetMs } from "./calendar";
 
 /**
  * Creating an `Intl.DateTimeFormat` is slow, and a cached one keeps the time zone of its creation.
@@ -10,7 +8,7 @@ function createDateFormatter(options: Intl.DateTimeFormatOptions): (time: number
   let formatter: Intl.DateTimeFormat | undefined;
   return (time) => {
     formatter ??= new Intl.DateTimeFormat(undefined, { ...options, timeZone: "UTC" });
-    return formatter.format(time - new Date(time).getTimezoneOffset() * MS_PER_MINUTE);
+    return formatter.format(time + getUtcOffsetMs(time));
   };
 }
 
@@ -35,4 +33,9 @@ export function formatDay(time: number, now: number): string {
   if (dayCount === 0) return "Today";
   if (dayCount === 1) return "Yesterday";
   return formatWeekday(time);
+}
+
+/** "2021-03-14T16:05:09", in local time. */
+export function formatLocalTimestamp(time: number): string {
+  return new Date(time + getUtcOffsetMs(time)).toISOString().slice(0, -".000Z".length);
 }

@@ -11,6 +11,11 @@ export function formatCount(count: number, singular = "item", plural = `${singul
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
+/** "3 of 12,500" */
+export function formatCountOfTotal(count: number, totalCount: number): string {
+  return `${formatNumber(count)} of ${formatNumber(totalCount)}`;
+}
+
 /** "2.4 MB", in the decimal units that both phone platforms show. */
 export function formatBytes(byteCount: number): string {
   let value = byteCount;

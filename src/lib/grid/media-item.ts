@@ -7,7 +7,11 @@ export type MediaItem = Pick<
   "id" | "filename" | "mediaType" | "width" | "height" | "creationTime" | "duration"
 >;
 
-export function getIds(items: readonly { id: string }[]): string[] {
+export interface Identified {
+  id: string;
+}
+
+export function getIds(items: readonly Identified[]): string[] {
   return items.map((item) => item.id);
 }
 

@@ -1,11 +1,8 @@
 import { createStore } from "zustand/vanilla";
 
 import type { ReadonlyStore } from "../store";
+import type { Identified } from "./media-item";
 import { getIds } from "./media-item";
-
-interface Identified {
-  id: string;
-}
 
 interface SelectionState {
   /** True in selection mode, where a tap toggles a tile instead of opening it. */

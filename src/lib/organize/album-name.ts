@@ -1,3 +1,4 @@
+import { findAlbumByName } from "./albums";
 import type { NamedAlbum } from "./albums";
 
 const MAX_CHARACTER_COUNT = 40;
@@ -26,7 +27,7 @@ export function parseAlbumName(text: string, otherAlbums: readonly NamedAlbum[])
     const reason = `Use ${MAX_CHARACTER_COUNT} characters or fewer. This name has ${characterCount}.`;
     return { isValid: false, reason };
   }
-  if (otherAlbums.some((album) => album.name.toLowerCase() === name.toLowerCase())) {
+  if (findAlbumByName(otherAlbums, name)) {
     return { isValid: false, reason: "You already have an album with this name." };
   }
   return { isValid: true, name };

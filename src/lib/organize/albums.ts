@@ -25,6 +25,7 @@ export interface Albums extends Persisted<readonly UserAlbum[]> {
   ) => void;
   /** Deletes the album and its membership rows, never its assets. */
   deleteAlbum: (albumId: string) => void;
+  listAlbumsWithAsset: (assetId: string) => UserAlbum[];
 }
 
 export function findAlbum<Album extends NamedAlbum>(
@@ -32,6 +33,14 @@ export function findAlbum<Album extends NamedAlbum>(
   albumId: string | undefined,
 ): Album | undefined {
   return albums.find((album) => album.id === albumId);
+}
+
+/** Ignores case. */
+export function findAlbumByName(
+  albums: readonly NamedAlbum[],
+  name: string,
+): NamedAlbum | undefined {
+  return albums.find((album) => album.name.toLowerCase() === name.toLowerCase());
 }
 
 export function createAlbums(
@@ -63,5 +72,7 @@ export function createAlbums(
       setValue(store.getState().filter((album) => album.id !== albumId));
       albumItems.clearAlbum(albumId);
     },
+    listAlbumsWithAsset: (assetId) =>
+      store.getState().filter((album) => albumItems.getMembers(album.id).has(assetId)),
   };
 }

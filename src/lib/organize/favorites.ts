@@ -4,7 +4,7 @@ import type { AssetTable } from "../library/asset-table";
 import { createPersistedValue } from "../storage/persisted-value";
 import type { Persisted, PersistenceDependencies } from "../storage/persisted-value";
 
-/** The store holds the ids of favorite assets, including those that are out of sight. */
+/** The store holds the ids of favorite assets, including those that are unlisted or trashed. */
 export interface Favorites extends Persisted<ReadonlySet<string>>, AssetTable {
   setFavorite: (assetIds: readonly string[], isFavorite: boolean) => void;
 }

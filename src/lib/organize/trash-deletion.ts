@@ -2,7 +2,7 @@ import type { MediaRef } from "../../device/media";
 import { isCancellation } from "../async/cancellation";
 import type { CoreServices } from "../core-services";
 import type { JobContext } from "../feedback/status";
-import { formatCount, formatNumber } from "../format/quantities";
+import { formatCount, formatCountOfTotal } from "../format/quantities";
 import { getIds } from "../grid/media-item";
 import { DELETE_BATCH_SIZE, deleteAssetBatch } from "../library/delete-assets";
 import { eraseAssetData } from "../library/erase-asset-data";
@@ -24,7 +24,7 @@ async function deleteInBatches(
 ): Promise<number> {
   let deletedCount = 0;
   for (let start = 0; start < assetIds.length && !signal.aborted; start += DELETE_BATCH_SIZE) {
-    const position = `${formatNumber(start)} of ${formatNumber(assetIds.length)}`;
+    const position = formatCountOfTotal(start, assetIds.length);
     reportProgress(`Deleted ${position}`, start / assetIds.length);
     // The user can restore an asset while an earlier batch is being deleted.
     const trashTimes = core.trash.store.getState();

@@ -6,7 +6,7 @@ import { waitForForeground } from "../async/foreground";
 import type { CoreServices } from "../core-services";
 import type { JobContext } from "../feedback/status";
 import { describeLowStorage, LowStorageError } from "../files/free-space";
-import { formatNumber } from "../format/quantities";
+import { formatCountOfTotal } from "../format/quantities";
 import { getIds } from "../grid/media-item";
 import { exportFile } from "./exported-file";
 import type { ExportedFile } from "./exported-file";
@@ -46,7 +46,7 @@ async function exportFiles(
 ): Promise<ExportedFile[]> {
   const files: ExportedFile[] = [];
   for (const [index, asset] of assets.entries()) {
-    const position = `${formatNumber(index + 1)} of ${formatNumber(assets.length)}`;
+    const position = formatCountOfTotal(index + 1, assets.length);
     reportProgress(`Preparing ${position} to share`, index / assets.length);
     try {
       files.push(await exportFile(device, asset, workDirectoryUri, signal));

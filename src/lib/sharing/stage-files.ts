@@ -3,11 +3,12 @@ import type { SharedFile } from "../../device/sharing";
 import { joinUri } from "../../device/uri";
 import { throwIfCancelled } from "../async/cancellation";
 import type { JobContext } from "../feedback/status";
+import { consumeImage } from "../files/disposal";
 import { runWithReader, runWithWriter, streamChunks } from "../files/file-io";
 import type { StreamOptions } from "../files/file-io";
 import { sanitizeFilename, splitFilename } from "../files/filenames";
 import { assertFreeSpace, runWithFreeSpace } from "../files/free-space";
-import { formatNumber } from "../format/quantities";
+import { formatCountOfTotal } from "../format/quantities";
 import type { ExportedFile } from "./exported-file";
 import type { Patch } from "./location/finding";
 import type { LocationRemoval } from "./location/scan-location";
@@ -63,13 +64,10 @@ async function writeReencodedCopy(
   destinationUri: string,
   format: "jpeg" | "png",
 ): Promise<void> {
-  const image = await imaging.loadImage(sourceUri);
-  try {
-    const savedUri = await image.saveFile({ format, quality: REENCODE_QUALITY });
-    await files.moveFile(savedUri, destinationUri);
-  } finally {
-    await image.release();
-  }
+  const savedUri = await consumeImage(await imaging.loadImage(sourceUri), (image) =>
+    image.saveFile({ format, quality: REENCODE_QUALITY }),
+  );
+  await files.moveFile(savedUri, destinationUri);
 }
 
 function writeCopy(
@@ -132,7 +130,7 @@ export async function stageFiles(
 
   for (const [index, request] of requests.entries()) {
     const { file, removal } = request;
-    const text = `Copying ${formatNumber(index + 1)} of ${formatNumber(requests.length)} to share`;
+    const text = `Copying ${formatCountOfTotal(index + 1, requests.length)} to share`;
     let completedCount = index;
     function onBytesProcessed(byteCount: number): void {
       completedCount += byteCount / file.sizeBytes;

@@ -1,5 +1,5 @@
+import type { Identified } from "../grid/media-item";
 import { updateCursor } from "../viewer/list-cursor";
-import type { Identified } from "../viewer/list-cursor";
 
 interface PlaylistOptions {
   shuffle: boolean;

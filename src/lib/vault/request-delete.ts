@@ -1,5 +1,5 @@
 import { createTimeSlicer } from "../async/time-slice";
-import { formatCount, formatNumber } from "../format/quantities";
+import { formatCount, formatCountOfTotal } from "../format/quantities";
 import type { VaultItem } from "./session/vault-items";
 import type { VaultSession } from "./session/vault-session";
 import type { VaultServices } from "./vault";
@@ -33,7 +33,7 @@ export function requestDelete(
       });
       status.showMessage(`${formatCount(deletedCount)} deleted`);
     } catch {
-      const counts = `${formatNumber(deletedCount)} of ${formatNumber(items.length)}`;
+      const counts = formatCountOfTotal(deletedCount, items.length);
       status.showError(`${counts} deleted. A file couldn't be removed. Try again.`);
     }
   });

@@ -1,6 +1,6 @@
 import type { JobContext } from "../feedback/status";
 import type { StreamOptions } from "../files/file-io";
-import { formatNumber } from "../format/quantities";
+import { formatCountOfTotal } from "../format/quantities";
 
 /** Each byte is streamed once to copy it and once to verify the copy. */
 const PASS_COUNT = 2;
@@ -30,7 +30,7 @@ export function trackTransfer(
     onBytesProcessed: addBytes,
     startNextItem() {
       itemNumber += 1;
-      text = `${verb} ${formatNumber(itemNumber)} of ${formatNumber(itemCount)}`;
+      text = `${verb} ${formatCountOfTotal(itemNumber, itemCount)}`;
       addBytes(0);
     },
   };

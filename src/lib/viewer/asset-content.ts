@@ -5,11 +5,11 @@ import { isInDeviceAlbum } from "../library/device-albums";
 import { readCaptureMetadata } from "../metadata/capture-metadata";
 import type { ItemDetails } from "./item-details";
 
-function listAlbumNames({ library, albums, albumItems }: CoreServices, asset: MediaRef): string[] {
+function listAlbumNames({ library, albums }: CoreServices, asset: MediaRef): string[] {
   const { deviceAlbums } = library.store.getState();
   return [
     ...deviceAlbums.filter((album) => isInDeviceAlbum(asset, album)),
-    ...albums.store.getState().filter((album) => albumItems.getMembers(album.id).has(asset.id)),
+    ...albums.listAlbumsWithAsset(asset.id),
   ].map((album) => album.name);
 }
 

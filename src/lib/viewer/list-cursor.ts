@@ -1,6 +1,4 @@
-export interface Identified {
-  id: string;
-}
+import type { Identified } from "../grid/media-item";
 
 /** The current item of a list that can change. */
 export interface ListCursor<Item> {

@@ -24,6 +24,6 @@ export function createDamageError(message: string): BackupError {
   return new BackupError("BACKUP_DAMAGED", message);
 }
 
-export function isDamageError(error: unknown): boolean {
+export function isBackupDamageError(error: unknown): boolean {
   return hasErrorCode(error, "BACKUP_DAMAGED");
 }

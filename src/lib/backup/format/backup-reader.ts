@@ -1,4 +1,4 @@
-import { createDamageError, isDamageError } from "./backup-error";
+import { createDamageError, isBackupDamageError } from "./backup-error";
 import { TEXT_CHUNK_LENGTH } from "./base64-stream";
 import { deriveBackupKey, MAX_FIELD_LENGTH, readHeader } from "./header";
 import type { Codecs } from "./header";
@@ -106,7 +106,7 @@ async function readItems(
       await readTrailer(scanner);
       return true;
     } catch (error) {
-      if (!isDamageError(error)) throw error;
+      if (!isBackupDamageError(error)) throw error;
       markDamaged();
       return false;
     }

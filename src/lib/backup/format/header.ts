@@ -1,5 +1,5 @@
 import type { Device } from "../../../device/device";
-import { BackupError, createDamageError, isDamageError } from "./backup-error";
+import { BackupError, createDamageError, isBackupDamageError } from "./backup-error";
 import { decodeBase64 } from "./base64-stream";
 import type { JsonScanner } from "./json-scanner";
 
@@ -44,7 +44,7 @@ async function readHeaderFields(
       await scanner.expectToken(",");
     }
   } catch (error) {
-    if (!isDamageError(error)) throw error;
+    if (!isBackupDamageError(error)) throw error;
     return { fields, hasItems: false };
   }
 }

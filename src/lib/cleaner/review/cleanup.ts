@@ -39,7 +39,7 @@ function findKeptIds(
   return keptIds;
 }
 
-/** Returns the kept copies that are missing from `members` although a trashed twin is in it. */
+/** Returns the kept copies that are missing from `members` although a trashed duplicate is in it. */
 function findMissingKeptIds(
   keptIds: KeptIds,
   members: Pick<Set<string>, "has" | "keys">,

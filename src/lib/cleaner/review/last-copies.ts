@@ -4,7 +4,7 @@ import { visitInSlices } from "../../async/sliced-loop";
 import type { CoreServices } from "../../core-services";
 import type { JobContext } from "../../feedback/status";
 import { hashFile } from "../../files/file-io";
-import { formatNumber } from "../../format/quantities";
+import { formatCountOfTotal } from "../../format/quantities";
 import { getIds } from "../../grid/media-item";
 
 /** Resolves to null when the asset is gone, unreadable or only in iCloud. */
@@ -44,7 +44,7 @@ async function compareWithKeptCopies(
   deletedIds: ReadonlySet<string>,
   { signal, reportProgress }: JobContext,
 ): Promise<MediaRef[]> {
-  const twinIdsByHash = await indexRemainingAssets(core, deletedIds);
+  const remainingIdsByHash = await indexRemainingAssets(core, deletedIds);
   const keptHashes = new Map<string, string | null>();
   const lastCopies: MediaRef[] = [];
 
@@ -60,11 +60,11 @@ async function compareWithKeptCopies(
     const hash = await hashCurrentFile(core, duplicate.id, signal);
     if (hash === null) return false;
     const keptId = core.keptCopies.store.getState().get(duplicate.id);
-    return (await isIntactCopy(keptId, hash)) || isIntactCopy(twinIdsByHash.get(hash), hash);
+    return (await isIntactCopy(keptId, hash)) || isIntactCopy(remainingIdsByHash.get(hash), hash);
   }
 
   await visitInSlices(core.device.system, duplicates, async (duplicate, index) => {
-    const position = `${formatNumber(index + 1)} of ${formatNumber(duplicates.length)}`;
+    const position = formatCountOfTotal(index + 1, duplicates.length);
     reportProgress(`Checking kept copies: ${position}`, index / duplicates.length);
     if (!(await hasKeptCopy(duplicate))) lastCopies.push(duplicate);
     throwIfCancelled(signal);

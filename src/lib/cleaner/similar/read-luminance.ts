@@ -2,8 +2,8 @@ import { convertIndexedToRgb, decode } from "fast-png";
 
 import type { Device } from "../../../device/device";
 import type { MediaRef } from "../../../device/media";
-import { consumeFile, consumeImage } from "../../files/disposal";
-import { readFile } from "../../files/file-io";
+import { consumeImage } from "../../files/disposal";
+import { encodeImage } from "../../files/encode-image";
 import { THUMBNAIL_SIZE } from "./fingerprint";
 
 /** Android resizes bilinearly, which aliases when it shrinks by more than half. */
@@ -43,8 +43,8 @@ export async function readLuminance(device: Device, asset: MediaRef): Promise<Fl
     (image) =>
       image.applyOperations([{ type: "resize", width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE }]),
   );
-  const fileUri = await consumeImage(square, (image) =>
-    image.saveFile({ format: "png", quality: 1 }),
+  const pngBytes = await consumeImage(square, (image) =>
+    encodeImage(device, image, { format: "png", quality: 1 }),
   );
-  return decodeLuminance(await consumeFile(device, fileUri, (uri) => readFile(device.files, uri)));
+  return decodeLuminance(pngBytes);
 }

@@ -1,3 +1,5 @@
+import { getUtcOffsetMs } from "../../format/calendar";
+import { formatLocalTimestamp } from "../../format/dates";
 import type { Size } from "../geometry";
 import { createIntegerField, createTextField, serializeTiff } from "./tiff-writer";
 import type { ExifFields, Field } from "./tiff-writer";
@@ -46,8 +48,8 @@ function selectFields(fields: Field[], allowedTags: Record<string, number>): Fie
 }
 
 function createDateFields(time: number): Field[] {
-  const offsetMs = -new Date(time).getTimezoneOffset() * 60_000;
-  const localTime = new Date(time + offsetMs).toISOString().slice(0, 19);
+  const offsetMs = getUtcOffsetMs(time);
+  const localTime = formatLocalTimestamp(time);
   const offset = new Date(Math.abs(offsetMs)).toISOString().slice(11, 16);
   const { dateTimeOriginal, offsetTimeOriginal } = COPIED_EXIF_TAGS;
   return [

@@ -2,12 +2,13 @@ import type { Device } from "../../../device/device";
 import type { ImageOperation } from "../../../device/imaging";
 import { joinUri } from "../../../device/uri";
 import { consumeFile } from "../../files/disposal";
+import { encodeImage } from "../../files/encode-image";
 import { readFile } from "../../files/file-io";
 import type { ColorSettings } from "../color-matrix";
 import { limitPixelCount } from "../geometry";
 import type { Rect, Size } from "../geometry";
 import { convertBmpToJpeg, renderBmp } from "../render/render-bmp";
-import { cacheTiles, createTileSource, encodeImage, streamTiles } from "../render/tile-source";
+import { cacheTiles, createTileSource, streamTiles, TILE_QUALITY } from "../render/tile-source";
 import type { SourcePhoto } from "../source-photo";
 
 /** About the area of a photo on a phone's screen. */
@@ -83,7 +84,7 @@ export async function createRegionCopy(
       draft: cacheTiles(createTileSource(device, draftImage, format)),
       screen: cacheTiles(createTileSource(device, screenImage, format)),
     };
-    const neutralBytes = await encodeImage(device, screenImage, format);
+    const neutralBytes = await encodeImage(device, screenImage, { format, quality: TILE_QUALITY });
     return {
       neutralFrame: await createFrame(neutralBytes, `image/${format}`),
       async renderFrame({ resolution, ...options }) {

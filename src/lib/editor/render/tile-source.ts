@@ -2,8 +2,8 @@ import type { Device } from "../../../device/device";
 import type { ImageHandle, ImageSaveOptions } from "../../../device/imaging";
 import { throwIfCancelled } from "../../async/cancellation";
 import { createTimeSlicer } from "../../async/time-slice";
-import { consumeFile, consumeImage } from "../../files/disposal";
-import { readFile } from "../../files/file-io";
+import { consumeImage } from "../../files/disposal";
+import { encodeImage } from "../../files/encode-image";
 import type { Rect, Size } from "../geometry";
 import { decodeTile } from "./decode-tile";
 import type { DecodedTile } from "./decode-tile";
@@ -24,7 +24,7 @@ const BLOCK_LENGTH = 16;
 /** Decoding one tile is the longest step of a render. */
 const MAX_TILE_PIXELS = 1024 * BLOCK_LENGTH;
 /** Above the saved quality, because contrast and saturation amplify the error of a tile. */
-const TILE_QUALITY = 0.98;
+export const TILE_QUALITY = 0.98;
 /** Native threads cut and encode this many tiles ahead of the one that is being decoded. */
 const PREFETCH_COUNT = 3;
 
@@ -46,16 +46,6 @@ export function listTileRects({ width, height }: Size): Rect[] {
   return rects;
 }
 
-/** Resolves to the bytes of an image file. */
-export async function encodeImage(
-  device: Device,
-  image: ImageHandle,
-  format: TileFormat,
-): Promise<Uint8Array> {
-  const fileUri = await image.saveFile({ format, quality: TILE_QUALITY });
-  return consumeFile(device, fileUri, () => readFile(device.files, fileUri));
-}
-
 export function createTileSource(
   device: Device,
   image: ImageHandle,
@@ -66,7 +56,9 @@ export function createTileSource(
     height: image.height,
     async loadTile(rect) {
       const tile = await image.applyOperations([{ type: "crop", ...rect }]);
-      const bytes = await consumeImage(tile, () => encodeImage(device, tile, format));
+      const bytes = await consumeImage(tile, () =>
+        encodeImage(device, tile, { format, quality: TILE_QUALITY }),
+      );
       return () => decodeTile(bytes);
     },
   };

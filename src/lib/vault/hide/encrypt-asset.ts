@@ -24,22 +24,13 @@ function getOriginalName({ filename }: MediaRef, exportedUri: string): string {
   return isConverted ? `${stem}.JPG` : filename;
 }
 
-function listAlbumNames({ albums, albumItems }: CoreServices, assetId: string): string[] {
-  return albums.store
-    .getState()
-    .filter((album) => albumItems.getMembers(album.id).has(assetId))
-    .map((album) => album.name);
-}
-
 /** Writes verified vault copies of `asset` and its Live Photo clip. Leaves the original alone. */
 export function encryptAsset(
-  core: CoreServices,
+  { albums, device, favorites, temporaryFiles }: CoreServices,
   job: VaultJob,
   { asset, itemId, clipId }: CopyIds & { asset: MediaRef },
   options: StreamOptions,
 ): Promise<void> {
-  const { device, favorites, temporaryFiles } = core;
-
   async function encryptFile(
     id: string,
     fileUri: string,
@@ -67,7 +58,7 @@ export function encryptAsset(
       mediaType: asset.mediaType,
       duration: asset.duration,
       favorite: favorites.store.getState().has(asset.id),
-      albums: listAlbumNames(core, asset.id),
+      albums: albums.listAlbumsWithAsset(asset.id).map((album) => album.name),
     });
     if (clipId === null) return;
     await encryptFile(clipId, await device.media.exportLivePhotoVideo(asset, directoryUri), {

@@ -2,7 +2,7 @@ import type { MediaRef } from "../../../device/media";
 import { isCancellation } from "../../async/cancellation";
 import type { Status } from "../../feedback/status";
 import { assertFreeSpace, describeLowStorage, LowStorageError } from "../../files/free-space";
-import { formatCount, formatNumber } from "../../format/quantities";
+import { formatCount, formatCountOfTotal } from "../../format/quantities";
 import type { UnlockMethod } from "../keys/key-manager";
 import type { VaultServices } from "../vault";
 import { describeUnlockError, NO_SCREEN_LOCK_MESSAGE } from "../vault-errors";
@@ -44,7 +44,7 @@ function reportResult(
     const summary = `${formatCount(hiddenCount)} moved to the vault`;
     status.showMessage(isIos ? `${summary}. ${RECENTLY_DELETED_NOTE}` : summary);
   } else if (hiddenCount > 0) {
-    const counts = `${formatNumber(hiddenCount)} of ${formatNumber(totalCount)}`;
+    const counts = formatCountOfTotal(hiddenCount, totalCount);
     const summary = `${counts} moved to the vault. ${describeShortfall(result)}`;
     status.showError(isIos ? `${summary} ${RECENTLY_DELETED_NOTE}` : summary);
   } else if (wasDeclined(result)) {

@@ -2,7 +2,7 @@ import type { Device } from "../../../device/device";
 import type { ImageHandle } from "../../../device/imaging";
 import type { MediaRef, MediaType } from "../../../device/media";
 import { consumeFile, consumeImage } from "../../files/disposal";
-import { readFile } from "../../files/file-io";
+import { encodeImage } from "../../files/encode-image";
 
 const MAX_THUMBNAIL_PIXELS = 512;
 const THUMBNAIL_QUALITY = 0.7;
@@ -26,10 +26,9 @@ async function encodeThumbnail(device: Device, source: ImageHandle): Promise<Ren
       { type: "resize", width: Math.ceil(width * scale), height: Math.ceil(height * scale) },
     ]),
   );
-  const jpegUri = await consumeImage(resized, (image) =>
-    image.saveFile({ format: "jpeg", quality: THUMBNAIL_QUALITY }),
+  const thumbnail = await consumeImage(resized, (image) =>
+    encodeImage(device, image, { format: "jpeg", quality: THUMBNAIL_QUALITY }),
   );
-  const thumbnail = await consumeFile(device, jpegUri, (uri) => readFile(device.files, uri));
   return { thumbnail, width, height };
 }
 

@@ -5,7 +5,7 @@ import { GCM_IV_BYTES, GCM_TAG_BYTES } from "../../../device/crypto";
 import type { Device } from "../../../device/device";
 import { CodedError, hasErrorCode } from "../../../device/errors";
 import type { FileReader, FileWriter } from "../../../device/files";
-import { concatBytes } from "../../bytes";
+import { concatBytes, createDataView } from "../../bytes";
 import { readExactly, runWithReader, streamChunks } from "../../files/file-io";
 import type { StreamOptions } from "../../files/file-io";
 import type { VaultKey } from "../keys/keyring";
@@ -85,7 +85,7 @@ export async function createEncoder(
       const thumbnailSection = await encryptSection(file, "thumbnail", thumbnail);
       const detailsSection = await encryptSection(file, "details", detailsJson);
       const footer = new Uint8Array(FOOTER_BYTES);
-      new DataView(footer.buffer).setUint32(0, detailsSection.length);
+      createDataView(footer).setUint32(0, detailsSection.length);
       await writer.write(concatBytes(thumbnailSection, detailsSection, footer));
     },
   };
@@ -94,7 +94,7 @@ export async function createEncoder(
 async function readDetailsSection(reader: FileReader): Promise<Uint8Array> {
   const footerOffset = reader.sizeBytes - FOOTER_BYTES;
   const footer = await readExactly(reader, footerOffset, FOOTER_BYTES);
-  const sectionBytes = new DataView(footer.buffer, footer.byteOffset).getUint32(0);
+  const sectionBytes = createDataView(footer).getUint32(0);
   assertValid(
     sectionBytes <= Math.min(MAX_DETAILS_SECTION_BYTES, footerOffset),
     `The details section cannot be ${sectionBytes} bytes.`,

@@ -8,7 +8,7 @@ import {
   LowStorageError,
   runWithFreeSpace,
 } from "../../files/free-space";
-import { formatCount, formatNumber } from "../../format/quantities";
+import { formatCount, formatCountOfTotal } from "../../format/quantities";
 import { requestFullAccess } from "../../library/media-access";
 import { getItemBytes } from "../session/vault-items";
 import type { VaultItem } from "../session/vault-items";
@@ -83,7 +83,7 @@ function describeShortfall({ damagedCount, error }: UnhideResult): string {
 }
 
 function reportResult(status: Status, result: UnhideResult, totalCount: number): void {
-  const counts = `${formatNumber(result.restoredCount)} of ${formatNumber(totalCount)}`;
+  const counts = formatCountOfTotal(result.restoredCount, totalCount);
   if (result.restoredCount === totalCount) {
     status.showMessage(`${formatCount(totalCount)} restored to your library`);
   } else if (isCancellation(result.error)) {

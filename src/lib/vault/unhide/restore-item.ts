@@ -3,6 +3,7 @@ import type { MediaRef } from "../../../device/media";
 import type { CoreServices } from "../../core-services";
 import { hashFile } from "../../files/file-io";
 import type { StreamOptions } from "../../files/file-io";
+import { findAlbumByName } from "../../organize/albums";
 import { getMainEntry } from "../session/vault-items";
 import type { VaultItem } from "../session/vault-items";
 import { writePlaintextFile } from "../storage/plaintext-file";
@@ -43,8 +44,7 @@ async function restoreMembership(
   }
   for (const name of details.albums ?? []) {
     const album =
-      albums.store.getState().find((known) => known.name.toLowerCase() === name.toLowerCase()) ??
-      (await albums.createAlbum(name));
+      findAlbumByName(albums.store.getState(), name) ?? (await albums.createAlbum(name));
     albumItems.addAssets(album.id, [assetId]);
     await Promise.all([albums.flush(), albumItems.flush()]);
   }
