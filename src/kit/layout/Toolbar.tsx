@@ -23,17 +23,10 @@ export function Toolbar({ commands }: { commands: readonly Command[] }): ReactNo
             key={command.label}
             disabled={command.isDisabled}
             onPress={command.onPress}
-            style={styles.command}
+            style={[styles.command, command.label.includes(" ") && styles.wrappingCommand]}
           >
             <Icon name={command.icon} color={palette[color]} />
-            <Text
-              variant="caption"
-              color={color}
-              isCentered
-              // With large text, a single word would otherwise break in the middle.
-              numberOfLines={command.label.includes(" ") ? 2 : 1}
-              adjustsFontSizeToFit
-            >
+            <Text variant="caption" color={color} isCentered>
               {command.label}
             </Text>
           </Touchable>
@@ -54,7 +47,6 @@ const useStyles = createThemedStyles((palette) => ({
   },
   command: {
     flexGrow: 1,
-    flexShrink: 1,
     alignItems: "center",
     gap: space.xs / 2,
     minWidth: size.touchTarget,
@@ -62,4 +54,6 @@ const useStyles = createThemedStyles((palette) => ({
     paddingTop: space.sm,
     paddingBottom: space.xs,
   },
+  // A one-word label keeps its width, because it would break in the middle of the word.
+  wrappingCommand: { flexShrink: 1 },
 }));
