@@ -33,7 +33,8 @@ export function VideoControls({
   const [draggedTime, setDraggedTime] = useState<number | null>(null);
   useEventListener(player, "timeUpdate", ({ currentTime }) => setPlayedTime(currentTime));
 
-  const duration = player.duration || listedDuration;
+  // Android reports a negative duration for a file that does not state one.
+  const duration = player.duration > 0 ? player.duration : listedDuration;
   const time = Math.min(draggedTime ?? playedTime, duration);
 
   function seekTo(targetTime: number): void {
