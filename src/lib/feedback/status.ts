@@ -2,7 +2,7 @@ import { createStore } from "zustand/vanilla";
 
 import type { ReadonlyStore } from "../store";
 
-export interface StatusAction {
+interface StatusAction {
   label: string;
   onPress: () => void;
 }

@@ -2,7 +2,7 @@ import type { Device } from "../../device/device";
 import { joinUri } from "../../device/uri";
 import { createId } from "../ids";
 
-export interface WorkDirectory {
+interface WorkDirectory {
   uri: string;
   /** Deletes the directory. Never rejects: the next sweep deletes whatever is left. */
   release: () => Promise<void>;

@@ -221,6 +221,20 @@ test("a lock in the middle of Unhide does not stop it", async () => {
   expect(hashLibraryContents(running.controls)).toEqual(hashes);
 });
 
+test("the library's copy is flushed to the disk before the vault file is deleted", async () => {
+  const running = await createVaultApp();
+  const { app, controls } = running;
+  await hidePhotos(running, [{}]);
+  const flushes: { uri: string; vaultFileCount: number }[] = [];
+  app.device.files.syncFile = async (uri) => {
+    flushes.push({ uri, vaultFileCount: listVaultFiles(controls).length });
+  };
+
+  await unhideAll(running);
+
+  expect(flushes).toEqual([{ uri: controls.listAssets()[0]!.uri, vaultFileCount: 1 }]);
+});
+
 describe("after an Unhide that failed once the library had its copy", () => {
   async function failUnhide() {
     const running = await createVaultApp();

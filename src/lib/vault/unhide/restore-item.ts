@@ -83,7 +83,7 @@ async function restoreEntry(
   entry: VaultEntry,
   { onAssetCreated, ...options }: RestoreOptions,
 ): Promise<void> {
-  const { assetOverrides, vault } = services;
+  const { assetOverrides, device, vault } = services;
   const { details } = entry;
   const asset =
     (await findEarlierAsset(services, entry)) ?? (await createAsset(services, job, entry, options));
@@ -94,6 +94,9 @@ async function restoreEntry(
   await assetOverrides.flush();
   await verifyAsset(services, asset, details, { onBytesProcessed: options.onBytesProcessed });
   await restoreMembership(services, asset.id, details);
+  // Shared storage may refuse the flush, which must not keep the item in the vault. iOS exposes no
+  // file of the library.
+  if (device.system.os === "android") await Promise.allSettled([device.files.syncFile(asset.uri)]);
   await job.deleteFile(entry);
   vault.pendingUnhides.delete(entry.id);
 }
