@@ -1,6 +1,6 @@
 import type { AssetInput } from "../dev/fakes/library/stored-assets";
 import { createRecipe, type Recipe } from "../src/lib/editor/recipe";
-import { saveCopy } from "../src/lib/editor/save-copy";
+import { saveCopy } from "../src/lib/editor/save/save-copy";
 import { startTestApp } from "./test-app";
 import { createTestPhone, type TestPhoneOptions } from "./test-phone";
 

@@ -6,7 +6,7 @@ import { useStore } from "zustand";
 import { useServices } from "../../kit/hooks/use-services";
 import { useAppNavigation } from "../../kit/routes";
 import { hasChanges } from "../../lib/editor/recipe";
-import { saveCopy } from "../../lib/editor/save-copy";
+import { saveCopy } from "../../lib/editor/save/save-copy";
 import type { EditorSession } from "../../lib/editor/session";
 
 /**

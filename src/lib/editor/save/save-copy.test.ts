@@ -1,12 +1,12 @@
 import { expect, test, vi } from "vitest";
 
-import { FAULT_KINDS, SWEEP_TIMEOUT_MS, sweepFaults } from "../../../test/fault-sweep";
-import { createSolidImage, decodePixels } from "../../../test/pixels";
-import { startTestApp } from "../../../test/test-app";
-import { createEditorApp, type Edit } from "../../../test/test-editor";
-import { getStatusText, listLeftoverFiles } from "../../../test/test-vault";
-import { waitForState } from "../../../test/wait-for-state";
-import { createRecipe, rotateClockwise, setColor } from "./recipe";
+import { FAULT_KINDS, SWEEP_TIMEOUT_MS, sweepFaults } from "../../../../test/fault-sweep";
+import { createSolidImage, decodePixels } from "../../../../test/pixels";
+import { startTestApp } from "../../../../test/test-app";
+import { createEditorApp, type Edit } from "../../../../test/test-editor";
+import { getStatusText, listLeftoverFiles } from "../../../../test/test-vault";
+import { waitForState } from "../../../../test/wait-for-state";
+import { createRecipe, rotateClockwise, setColor } from "../recipe";
 import { saveCopy } from "./save-copy";
 
 const brighten: Edit = (recipe) => setColor(recipe, { brightness: 40 });

@@ -1,18 +1,18 @@
-import type { Device } from "../../device/device";
-import { CodedError } from "../../device/errors";
-import type { ImageHandle } from "../../device/imaging";
-import type { MediaRef } from "../../device/media";
-import { consumeImage } from "../files/disposal";
-import { areSizesEqual } from "./geometry";
-import { projectMark } from "./marks";
-import { buildCopyExif } from "./metadata/copy-exif";
-import { writeJpeg } from "./metadata/write-jpeg";
-import { getFullSizeViewport, hasPixelChanges, isCropped } from "./recipe";
-import type { Recipe } from "./recipe";
-import { convertBmpToJpeg, renderBmp } from "./render/render-bmp";
-import { createTileSource } from "./render/tile-source";
-import { loadSourcePhoto } from "./source-photo";
-import { listOrientationOperations } from "./viewport";
+import type { Device } from "../../../device/device";
+import { CodedError } from "../../../device/errors";
+import type { ImageHandle } from "../../../device/imaging";
+import type { MediaRef } from "../../../device/media";
+import { consumeImage } from "../../files/disposal";
+import { areSizesEqual } from "../geometry";
+import { projectMark } from "../marks";
+import { buildCopyExif } from "../metadata/copy-exif";
+import { writeJpeg } from "../metadata/write-jpeg";
+import { getFullSizeViewport, hasPixelChanges, isCropped } from "../recipe";
+import type { Recipe } from "../recipe";
+import { convertBmpToJpeg, renderBmp } from "../render/render-bmp";
+import { createTileSource } from "../render/tile-source";
+import { loadSourcePhoto } from "../source-photo";
+import { listOrientationOperations } from "../viewport";
 
 interface ExportRequest {
   asset: MediaRef;

@@ -1,18 +1,18 @@
 import sharp from "sharp";
 import { expect, test, vi } from "vitest";
 
-import { generateImage } from "../../../dev/fakes/pictures/generate-image";
+import { generateImage } from "../../../../dev/fakes/pictures/generate-image";
 import {
   createSolidImage,
   decodePixels,
   getColorDistance,
   getPixel,
   getPsnr,
-} from "../../../test/pixels";
-import { applyReferenceEdit, renderReferenceEdit } from "../../../test/reference-edit";
-import { createEditorApp, type Edit, saveEditedFile } from "../../../test/test-editor";
-import { INK_COLORS } from "./marks";
-import { addMark, flipPhoto, rotateClockwise, setColor, setCrop } from "./recipe";
+} from "../../../../test/pixels";
+import { applyReferenceEdit, renderReferenceEdit } from "../../../../test/reference-edit";
+import { createEditorApp, type Edit, saveEditedFile } from "../../../../test/test-editor";
+import { INK_COLORS } from "../marks";
+import { addMark, flipPhoto, rotateClockwise, setColor, setCrop } from "../recipe";
 
 const JPEG_TOLERANCE = 4;
 

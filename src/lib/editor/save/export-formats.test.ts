@@ -4,15 +4,15 @@ import ExifReader from "exifreader";
 import sharp from "sharp";
 import { describe, expect, test } from "vitest";
 
-import { type Bitmap, openBitmap } from "../../../dev/fakes/pictures/bitmap";
-import { readRgbProfile } from "../../../dev/fakes/pictures/icc-profile";
-import { getFixturePath, hasFixtures } from "../../../test/fixtures";
-import { decodePixels, getMeanSquaredError, getPsnr, resizeBitmap } from "../../../test/pixels";
-import { applyReferenceEdit, renderReferenceEdit } from "../../../test/reference-edit";
-import { saveEditedFile } from "../../../test/test-editor";
-import { parseJpegHeader } from "./metadata/jpeg-segments";
-import { setColor, setCrop } from "./recipe";
-import { listTileRects } from "./render/tile-source";
+import { type Bitmap, openBitmap } from "../../../../dev/fakes/pictures/bitmap";
+import { readRgbProfile } from "../../../../dev/fakes/pictures/icc-profile";
+import { getFixturePath, hasFixtures } from "../../../../test/fixtures";
+import { decodePixels, getMeanSquaredError, getPsnr, resizeBitmap } from "../../../../test/pixels";
+import { applyReferenceEdit, renderReferenceEdit } from "../../../../test/reference-edit";
+import { saveEditedFile } from "../../../../test/test-editor";
+import { parseJpegHeader } from "../metadata/jpeg-segments";
+import { setColor, setCrop } from "../recipe";
+import { listTileRects } from "../render/tile-source";
 
 const filenames = hasFixtures ? fs.readdirSync(getFixturePath("media/formats")) : [];
 const stillFilenames = filenames.filter((name) => /\.(avif|gif|heic|jpe?g|png|webp)$/.test(name));

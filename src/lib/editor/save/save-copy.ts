@@ -1,13 +1,13 @@
-import type { MediaRef } from "../../device/media";
-import { joinUri } from "../../device/uri";
-import { isCancellation, throwIfCancelled } from "../async/cancellation";
-import type { JobContext } from "../feedback/status";
-import { sanitizeFilename, splitFilename } from "../files/filenames";
-import { runWithFreeSpace } from "../files/free-space";
-import type { Services } from "../services";
-import { describeFailure } from "./describe-failure";
+import type { MediaRef } from "../../../device/media";
+import { joinUri } from "../../../device/uri";
+import { isCancellation, throwIfCancelled } from "../../async/cancellation";
+import type { JobContext } from "../../feedback/status";
+import { sanitizeFilename, splitFilename } from "../../files/filenames";
+import { runWithFreeSpace } from "../../files/free-space";
+import type { Services } from "../../services";
+import { describeFailure } from "../describe-failure";
+import type { Recipe } from "../recipe";
 import { exportPhoto } from "./export-photo";
-import type { Recipe } from "./recipe";
 
 /** The BMP takes 3 bytes per pixel. It is deleted before the smaller JPEG files are written. */
 const WORK_BYTES_PER_PIXEL = 4;

@@ -1,5 +1,5 @@
-import type { MediaRef } from "../../device/media";
-import type { Recipe } from "./recipe";
+import type { MediaRef } from "../../../device/media";
+import type { Recipe } from "../recipe";
 
 /** Recipes whose save failed or was cancelled. They last until the app exits. */
 export interface UnsavedEdits {
