@@ -272,3 +272,16 @@ test("a list of 100,000 items mounts only what is near the current one", async (
   expect(await page.getByRole("button", { name: /^Show / }).count()).toBeLessThan(40);
   expect(await page.getByTestId("tile").count()).toBeLessThan(150);
 });
+
+test("closing the viewer scrolls the grid to the last item viewed", async ({ page, phone }) => {
+  await phone.controls.addAssets(12, (index) => ({
+    filename: `${index}.jpg`,
+    creationTime: new Date(2021, -index),
+  }));
+  await phone.launch();
+  await phone.getTile("2.jpg").tap();
+
+  for (const name of ["Show 4.jpg", "Show 6.jpg", "Back"]) await getButton(page, name).tap();
+
+  await expect(getButton(page, /^6\.jpg/)).toBeInViewport({ ratio: 0.99 });
+});

@@ -57,7 +57,13 @@ export function GridList<Item extends MediaItem>({
   const bands = useMemo(() => listBands(rows), [rows]);
   const [stickyMonth, setStickyMonth] = useState<{ time: number; fraction: number } | null>(null);
   const scrollFraction = useSharedValue(0);
-  const { recordAnchor, retryScroll } = useScrollAnchor(listRef, rows, items, initialItemIndex);
+  const { recordAnchor, retryScroll } = useScrollAnchor(
+    listRef,
+    rows,
+    items,
+    initialItemIndex,
+    viewportHeight,
+  );
   const { gesture, isGestureActive } = useGridGesture(listRef, rows, items, tileOptions.selection);
   const bandsHeight = bands.length * BAND_HEIGHT;
   const contentHeight = Math.max(bandsHeight, getContentHeight(rows) + size.floatingControlsInset);

@@ -1,10 +1,16 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { useLayoutEffect, useRef, useState } from "react";
+import { useCallback, useLayoutEffect, useRef, useState } from "react";
 import type { RefObject } from "react";
 
 import type { GridRow } from "../../lib/grid/grid-layout";
 import type { MediaItem } from "../../lib/grid/media-item";
-import { createAnchor, getAnchorOffset, getItemOffset } from "../../lib/grid/scroll-anchor";
+import {
+  createAnchor,
+  getAnchorOffset,
+  getItemOffset,
+  getRevealOffset,
+} from "../../lib/grid/scroll-anchor";
+import { useViewerClose } from "./viewed-item";
 
 export type GridListRef = RefObject<FlashListRef<number> | null>;
 
@@ -15,12 +21,16 @@ interface ScrollAnchorHandlers {
   retryScroll: () => void;
 }
 
-/** Scrolls to `initialItemIndex`, then keeps the first visible item in view when `rows` change. */
+/**
+ * Scrolls to `initialItemIndex`, keeps the first visible item in view when `rows` change, and
+ * reveals the last viewed item when a viewer closes.
+ */
 export function useScrollAnchor(
   listRef: GridListRef,
   rows: readonly GridRow[],
   items: readonly MediaItem[],
   initialItemIndex: number,
+  viewportHeight: number,
 ): ScrollAnchorHandlers {
   const [initialAnchor] = useState(() =>
     createAnchor(rows, items, getItemOffset(rows, initialItemIndex)),
@@ -29,14 +39,25 @@ export function useScrollAnchor(
   // A scroll command can reach the native view before its new content size does, and be clamped.
   const pendingOffsetRef = useRef<number | null>(null);
 
+  const scrollToOffset = useCallback(
+    (offset: number) => {
+      const list = listRef.current;
+      if (!list || Math.abs(offset - list.getAbsoluteLastScrollOffset()) < 1) return;
+      pendingOffsetRef.current = offset;
+      list.scrollToOffset({ offset, animated: false });
+    },
+    [listRef],
+  );
+
   useLayoutEffect(() => {
-    const list = listRef.current;
-    if (!list || !anchorRef.current) return;
-    const offset = getAnchorOffset(rows, items, anchorRef.current);
-    if (Math.abs(offset - list.getAbsoluteLastScrollOffset()) < 1) return;
-    pendingOffsetRef.current = offset;
-    list.scrollToOffset({ offset, animated: false });
-  }, [listRef, rows, items]);
+    if (anchorRef.current) scrollToOffset(getAnchorOffset(rows, items, anchorRef.current));
+  }, [scrollToOffset, rows, items]);
+
+  useViewerClose((itemId) => {
+    const itemIndex = items.findIndex((item) => item.id === itemId);
+    const offset = listRef.current?.getAbsoluteLastScrollOffset() ?? 0;
+    if (itemIndex >= 0) scrollToOffset(getRevealOffset(rows, itemIndex, offset, viewportHeight));
+  });
 
   function retryScroll(): void {
     const offset = pendingOffsetRef.current;

@@ -7,6 +7,7 @@ import { formatDate, formatTime } from "../../lib/format/dates";
 import type { MediaItem } from "../../lib/grid/media-item";
 import type { Size } from "../../lib/viewer/geometry";
 import type { Command } from "../controls/command";
+import { useRecordViewedItem } from "../grid/viewed-item";
 import { useServices } from "../hooks/use-services";
 import { BackButton } from "../layout/Header";
 import { Toolbar } from "../layout/Toolbar";
@@ -57,6 +58,7 @@ function ViewerContent<Item extends MediaItem>({
   const playback = useVideoPlayback(item, source);
   const { player } = playback;
   const isPhoto = item.mediaType === "photo";
+  useRecordViewedItem(item.id);
 
   useEffect(() => {
     // oxlint-disable-next-line react/immutability -- expo-video controls a player by assignment.

@@ -15,6 +15,20 @@ export function getItemOffset(rows: readonly GridRow[], itemIndex: number): numb
   return Math.max(0, (findItemRow(rows, itemIndex)?.top ?? 0) - MONTH_ROW_HEIGHT - DAY_ROW_HEIGHT);
 }
 
+/** Returns `offset` if the row of `itemIndex` is in view there, and else an offset that centers it. */
+export function getRevealOffset(
+  rows: readonly GridRow[],
+  itemIndex: number,
+  offset: number,
+  viewportHeight: number,
+): number {
+  const row = findItemRow(rows, itemIndex);
+  if (!row) return offset;
+  const rowCenter = row.top + row.height / 2;
+  const isInView = rowCenter > offset + MONTH_ROW_HEIGHT && rowCenter < offset + viewportHeight;
+  return isInView ? offset : Math.max(0, rowCenter - viewportHeight / 2);
+}
+
 /** Returns null at the top of the grid, so that new items come into view there. */
 export function createAnchor(
   rows: readonly GridRow[],
