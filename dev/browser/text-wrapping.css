@@ -1,0 +1,7 @@
+/*
+ * On a phone, text in a row breaks inside a long word. A browser widens the row instead.
+ * `:where` has no specificity, so a text's own `minWidth` still applies.
+ */
+:where(#root [dir="auto"]) {
+  min-width: 0;
+}
