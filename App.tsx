@@ -17,6 +17,7 @@ import { AlbumPickerHost } from "./src/actions/albums/AlbumPickerHost";
 import { AppSwitcherCover } from "./src/actions/vault/AppSwitcherCover";
 import type { Device } from "./src/device/device";
 import { ServicesContext } from "./src/kit/hooks/use-services";
+import { StatusMessageHost } from "./src/kit/layout/StatusMessageHost";
 import { DialogHost } from "./src/kit/overlays/DialogHost";
 import { ScreenReaderLayer } from "./src/kit/overlays/ScreenReaderLayer";
 import { darkTheme, lightTheme } from "./src/kit/theme/theme";
@@ -65,6 +66,7 @@ function AppContent({ services }: { services: Services }): ReactNode {
               </ScreenReaderLayer>
               <FocusedScreenTheme>
                 <AlbumPickerHost />
+                <StatusMessageHost />
                 <DialogHost />
               </FocusedScreenTheme>
             </PaperProvider>

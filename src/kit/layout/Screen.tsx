@@ -13,7 +13,7 @@ export interface ScreenLayoutProps {
   children: ReactNode;
 }
 
-/** Renders on the focused screen only, so that a message is announced and timed once. */
+/** Renders on the focused screen only, so that a covered screen keeps its layout. */
 export function FocusedStatusLine(): ReactNode {
   return useIsFocused() && <StatusLine />;
 }

@@ -1,6 +1,5 @@
-import { useEffect } from "react";
 import type { ReactNode } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 import { useStore } from "zustand";
 
 import type { JobStatus, StatusMessage } from "../../lib/feedback/status";
@@ -12,20 +11,10 @@ import { useServices } from "../hooks/use-services";
 import { size, space } from "../theme/metrics";
 import { createThemedStyles } from "../theme/themed-styles";
 
-const MESSAGE_TIMEOUT_MS = 8000;
-
-/** A result expires. An error stays until it is dismissed or replaced. */
 function MessageLine({ message }: { message: StatusMessage }): ReactNode {
   const styles = useStyles();
   const { dismissMessage } = useServices().status;
   const { text, isError, action } = message;
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message.text);
-    if (message.isError) return undefined;
-    const timer = setTimeout(dismissMessage, MESSAGE_TIMEOUT_MS);
-    return () => clearTimeout(timer);
-  }, [message, dismissMessage]);
 
   function handleAction(): void {
     dismissMessage();
