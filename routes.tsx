@@ -15,10 +15,10 @@ import type { RouteParams } from "./src/kit/routes";
 const Stack = createNativeStackNavigator<RouteParams>();
 
 const LIBRARY_SEGMENTS: readonly LibrarySegment[] = [
-  { label: "Photos", renderContent: (selection) => <PhotosSegment selection={selection} /> },
-  { label: "Albums", renderContent: () => <AlbumsSegment /> },
-  { label: "Favorites", renderContent: (selection) => <FavoritesSegment selection={selection} /> },
-  { label: "Memories", renderContent: () => <MemoriesSegment /> },
+  { label: "Photos", Content: PhotosSegment },
+  { label: "Albums", Content: AlbumsSegment },
+  { label: "Favorites", Content: FavoritesSegment },
+  { label: "Memories", Content: MemoriesSegment },
 ];
 
 /** `getComponent` with `require` defers evaluating a screen's modules until it is first opened. */

@@ -149,6 +149,17 @@ test("switching to Months and back keeps the date in view", async ({ page, phone
   await expect(tile).toBeInViewport();
 });
 
+test("switching to Albums and back keeps the date in view", async ({ page, phone }) => {
+  await launchWithThreeYears(phone);
+  await scrubTo(page, phone, 500);
+  const tile = await findTopTile(page, phone);
+
+  await page.getByRole("tab", { name: "Albums" }).tap();
+  await page.getByRole("tab", { name: "Photos" }).tap();
+
+  await expect(tile).toBeInViewport();
+});
+
 test("empty and truncated files get tiles that say so", async ({ phone }) => {
   const bytes = phone.controls.readAssetBytes((await phone.controls.addAsset()).id);
   await phone.controls.addAsset({ filename: "empty.jpg", bytes: new Uint8Array() });

@@ -1,6 +1,8 @@
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { createStore } from "zustand";
+import type { StoreApi } from "zustand";
 
 import { AssetSelectionScreen } from "../../actions/AssetSelectionScreen";
 import type { MediaRef } from "../../device/media";
@@ -21,15 +23,23 @@ const HEADER_LINKS = [
   { route: "Settings", icon: "settings-outline" },
 ] as const;
 
+export interface LibrarySegmentProps {
+  selection: Selection<MediaRef>;
+  /** The date that Photos shows. It outlives that segment. Infinity is the top. */
+  visibleTime: StoreApi<number>;
+}
+
 export interface LibrarySegment {
   label: string;
-  renderContent: (selection: Selection<MediaRef>) => ReactNode;
+  Content: (props: LibrarySegmentProps) => ReactNode;
 }
 
 export function LibraryScreen({ segments }: { segments: readonly LibrarySegment[] }): ReactNode {
   const navigation = useAppNavigation();
   const [selection] = useState(createSelection<MediaRef>);
   const [segmentIndex, setSegmentIndex] = useState(0);
+  const [visibleTime] = useState(() => createStore(() => Infinity));
+  const segment = segments[segmentIndex];
 
   const header = (
     <Header title="Library" leading={null}>
@@ -54,7 +64,7 @@ export function LibraryScreen({ segments }: { segments: readonly LibrarySegment[
         style={styles.segments}
       />
       <LibraryBanners />
-      {segments[segmentIndex]?.renderContent(selection)}
+      {segment && <segment.Content selection={selection} visibleTime={visibleTime} />}
     </AssetSelectionScreen>
   );
 }

@@ -1,16 +1,17 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
-import type { AssetSelectionProps } from "../../actions/AssetSelectionScreen";
 import { SegmentedControl } from "../../kit/controls/SegmentedControl";
 import { AssetGrid } from "../../kit/grid/AssetGrid";
 import { ALL_ASSETS, useAssetList } from "../../kit/hooks/use-asset-list";
+import { useIsAccessLimited } from "../../kit/hooks/use-library-state";
 import { EmptyState } from "../../kit/layout/EmptyState";
 import { space } from "../../kit/theme/metrics";
 import { findIndexBefore } from "../../lib/grid/media-item";
 import type { PeriodUnit } from "../../lib/grid/periods";
+import type { LibrarySegmentProps } from "./LibraryScreen";
 import { PeriodList } from "./PeriodList";
 
 type Grouping = PeriodUnit | "all";
@@ -23,19 +24,15 @@ const GROUPING_OPTIONS: readonly { value: Grouping; label: string }[] = [
 ];
 
 /** The whole library by date. Changing the grouping keeps the visible date in view. */
-export function PhotosSegment({ selection }: AssetSelectionProps): ReactNode {
+export function PhotosSegment({ selection, visibleTime }: LibrarySegmentProps): ReactNode {
   const assets = useAssetList(ALL_ASSETS);
+  const isLimited = useIsAccessLimited();
   const isSelecting = useStore(selection.store, (state) => state.isActive);
   const [grouping, setGrouping] = useState<Grouping>("all");
-  const [initialTime, setInitialTime] = useState(Infinity);
-  const visibleTimeRef = useRef(Infinity);
-
-  function setVisibleTime(time: number): void {
-    visibleTimeRef.current = time;
-  }
+  const [initialTime, setInitialTime] = useState(visibleTime.getState);
 
   function showGrouping(nextGrouping: Grouping, time: number): void {
-    setVisibleTime(time);
+    visibleTime.setState(time);
     setInitialTime(time);
     setGrouping(nextGrouping);
   }
@@ -47,12 +44,18 @@ export function PhotosSegment({ selection }: AssetSelectionProps): ReactNode {
           source={ALL_ASSETS}
           selection={selection}
           initialItemIndex={findIndexBefore(assets, initialTime + 1)}
-          onTopItemChange={(asset) => setVisibleTime(asset.creationTime)}
+          onTopItemChange={(asset) =>
+            visibleTime.setState(asset === assets[0] ? Infinity : asset.creationTime)
+          }
           emptyState={
             <EmptyState
               icon="images-outline"
               title="No photos yet"
-              message="Photos and videos that you take or save appear here."
+              message={
+                isLimited
+                  ? "Tap Select more to choose what Glassine can show."
+                  : "Photos and videos you take or save appear here."
+              }
             />
           }
         />
@@ -62,7 +65,7 @@ export function PhotosSegment({ selection }: AssetSelectionProps): ReactNode {
           assets={assets}
           unit={grouping}
           initialTime={initialTime}
-          onVisibleTimeChange={setVisibleTime}
+          onVisibleTimeChange={visibleTime.setState}
           onOpenPeriod={(time) => showGrouping(grouping === "year" ? "month" : "all", time)}
         />
       )}
@@ -71,7 +74,7 @@ export function PhotosSegment({ selection }: AssetSelectionProps): ReactNode {
           label="Group by"
           options={GROUPING_OPTIONS}
           value={grouping}
-          onChange={(nextGrouping) => showGrouping(nextGrouping, visibleTimeRef.current)}
+          onChange={(nextGrouping) => showGrouping(nextGrouping, visibleTime.getState())}
           style={styles.switch}
         />
       )}
