@@ -59,7 +59,7 @@ export function FileGrid({
   return (
     <MediaGrid
       items={assets}
-      isGroupedByDate={category === "screenshots"}
+      isGroupedByDate={false}
       thumbnailSource={thumbnailSource}
       selection={selection}
       onOpenItem={openViewer}

@@ -26,7 +26,7 @@ export interface TileOptions<Item extends MediaItem> {
   thumbnailSource: ThumbnailSource<Item>;
   selection: Selection<Item>;
   onOpenItem: (item: Item) => void;
-  /** Returns a short text for the tile's top leading corner, such as a file size. */
+  /** Returns a short text for the tile's bottom edge, such as a file size. */
   getCaption?: (item: Item) => string | undefined;
 }
 
@@ -49,6 +49,7 @@ export function Tile<Item extends MediaItem>({
   const isSelected = useStore(selection.store, (state) => state.selectedIds.has(item.id));
   const duration = item.mediaType === "video" ? formatDuration(item.duration) : undefined;
   const caption = getCaption?.(item);
+  const hasLabels = isFavorite || caption !== undefined || duration !== undefined;
   const labelParts = [
     item.filename,
     duration && `video ${duration}`,
@@ -71,19 +72,23 @@ export function Tile<Item extends MediaItem>({
     >
       <Thumbnail item={item} source={thumbnailSource} />
       {isSelected && <View style={styles.selectedOverlay} />}
-      {caption !== undefined && (
-        <Text variant="caption" numberOfLines={1} style={[styles.label, styles.caption]}>
-          {caption}
-        </Text>
-      )}
-      {duration !== undefined && (
-        <Text variant="caption" numberOfLines={1} style={[styles.label, styles.duration]}>
-          {duration}
-        </Text>
-      )}
-      {isFavorite && (
-        <View style={styles.favorite}>
-          <Icon name="heart" size={space.md} color={onPhotoColors.foreground} />
+      {hasLabels && (
+        <View style={styles.labels}>
+          {isFavorite && (
+            <View style={styles.favorite}>
+              <Icon name="heart" size={space.md} color={onPhotoColors.foreground} />
+            </View>
+          )}
+          {caption !== undefined && (
+            <Text variant="caption" numberOfLines={2} style={styles.label}>
+              {caption}
+            </Text>
+          )}
+          {duration !== undefined && (
+            <Text variant="caption" numberOfLines={1} style={[styles.label, styles.duration]}>
+              {duration}
+            </Text>
+          )}
         </View>
       )}
       {isSelecting && <SelectionCheck isSelected={isSelected} isOnPhoto />}
@@ -99,20 +104,26 @@ const useStyles = createThemedStyles((palette) => ({
     borderColor: palette.text,
     borderWidth: 2 * size.border,
   },
-  label: {
+  labels: {
     position: "absolute",
+    bottom: space.xs,
+    start: space.xs,
+    end: space.xs,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "flex-end",
+    gap: space.xs / 2,
+  },
+  label: {
+    flexShrink: 1,
     paddingHorizontal: space.xs,
     overflow: "hidden",
     color: onPhotoColors.foreground,
     backgroundColor: onPhotoColors.background,
     borderRadius: radius.detail,
   },
-  caption: { top: space.xs, start: space.xs },
-  duration: { bottom: space.xs, end: space.xs },
+  duration: { marginStart: "auto" },
   favorite: {
-    position: "absolute",
-    bottom: space.xs,
-    start: space.xs,
     padding: space.xs / 2,
     backgroundColor: onPhotoColors.background,
     borderRadius: radius.detail,
