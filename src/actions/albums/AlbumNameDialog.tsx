@@ -1,7 +1,6 @@
 import { useState } from "react";
 import type { ReactNode } from "react";
 
-import { Button } from "../../kit/controls/Button";
 import { TextField } from "../../kit/controls/TextField";
 import { useServices } from "../../kit/hooks/use-services";
 import { Dialog } from "../../kit/overlays/Dialog";
@@ -54,21 +53,14 @@ export function AlbumNameDialog({ album, onCreated, onClose }: AlbumNameDialogPr
     if (canClose) onClose();
   }
 
-  const buttons = (
-    <>
-      <Button variant="bare" label="Cancel" onPress={onClose} />
-      <Button
-        variant="filled"
-        label={album ? "Rename" : "Create"}
-        onPress={() => void saveName()}
-      />
-    </>
-  );
   return (
     <Dialog
       title={album ? "Rename album" : "New album"}
       onDismiss={() => void confirmDismissal()}
-      buttons={buttons}
+      buttons={[
+        { variant: "bare", label: "Cancel", onPress: onClose },
+        { variant: "filled", label: album ? "Rename" : "Create", onPress: () => void saveName() },
+      ]}
     >
       {/* Uncontrolled: a portal delivers `value` one render late, which moves the cursor. */}
       <TextField

@@ -11,7 +11,7 @@ import { formatCount } from "../../lib/format/quantities";
 import { groupByPeriod } from "../../lib/grid/periods";
 import type { Period, PeriodUnit } from "../../lib/grid/periods";
 
-const MIN_CARD_WIDTH = 300;
+const MIN_CARD_WIDTH = 280;
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 0 };
 const CARD_FORMATS = {
   year: { formatTitle: formatYear, aspectRatio: 1.5 },

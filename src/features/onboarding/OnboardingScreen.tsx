@@ -15,7 +15,7 @@ import type { ScreenProps } from "../../kit/routes";
 import { size, space } from "../../kit/theme/metrics";
 import { openAccessSettings, requestFullAccess } from "../../lib/library/media-access";
 
-const LOGO_SIZE = 88;
+const LOGO_SIZE = 72;
 
 const BENEFITS: readonly { icon: IconName; title: string; description: string }[] = [
   {
@@ -26,12 +26,12 @@ const BENEFITS: readonly { icon: IconName; title: string; description: string }[
   {
     icon: "lock-closed-outline",
     title: "A vault for private photos",
-    description: "Encrypted, and opened with your screen lock.",
+    description: "Encrypted behind your screen lock.",
   },
   {
     icon: "hand-left-outline",
     title: "Nothing is removed without asking",
-    description: "You confirm each deletion, and edits are saved as copies.",
+    description: "Even edits are saved as copies.",
   },
 ];
 

@@ -25,7 +25,7 @@ export function SearchExamples({ onPick }: { onPick: (query: string) => void }):
     { icon: "albums-outline", query: album?.name },
   ];
   return (
-    <ScrollContent>
+    <ScrollContent contentStyle={styles.content}>
       <Text role="heading" variant="micro" style={styles.text}>
         Try a search
       </Text>
@@ -48,5 +48,6 @@ export function SearchExamples({ onPick }: { onPick: (query: string) => void }):
 }
 
 const styles = StyleSheet.create({
+  content: { alignSelf: "flex-start" },
   text: { paddingHorizontal: space.page, paddingTop: space.lg, paddingBottom: space.xs },
 });

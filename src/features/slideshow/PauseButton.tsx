@@ -7,9 +7,9 @@ import { space } from "../../kit/theme/metrics";
 
 /** The only control during playback. A screen reader has no other way to reach the rest. */
 export function PauseButton({ onPress }: { onPress: () => void }): ReactNode {
-  const { right, bottom } = useSafeAreaInsets();
+  const { top, right } = useSafeAreaInsets();
   return (
-    <View style={[styles.corner, { right, bottom }]}>
+    <View style={[styles.corner, { top, right }]}>
       <IconButton isFloating label="Pause" icon="pause-outline" onPress={onPress} />
     </View>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 
 import { Button } from "../../kit/controls/Button";
@@ -23,6 +23,8 @@ import { formatCount } from "../../lib/format/quantities";
 import { SLIDESHOW_INTERVAL_SEC } from "../../lib/settings/settings";
 
 const PREVIEW_COUNT = 3;
+/** In a shorter window, the preview would push the options out of view. */
+const MIN_PREVIEW_WINDOW_HEIGHT = 600;
 const PREVIEW_ASPECT_RATIO = 2.4;
 const TRANSITION_OPTIONS = [
   { value: "fade", label: "Fade" },
@@ -78,6 +80,7 @@ export function SlideshowSetupScreen({
   const styles = useStyles();
   const assets = useAssetList(route.params.source);
   const thumbnailSource = useAssetThumbnailSource();
+  const hasPreview = useWindowDimensions().height >= MIN_PREVIEW_WINDOW_HEIGHT;
   const header = <Header title="Slideshow" />;
 
   if (assets.length === 0) {
@@ -104,15 +107,17 @@ export function SlideshowSetupScreen({
   return (
     <Screen header={header} footer={footer}>
       <ScrollContent>
-        <View style={styles.previewPadding}>
-          <View style={styles.preview}>
-            {assets.slice(0, PREVIEW_COUNT).map((asset) => (
-              <View key={asset.id} style={styles.previewCell}>
-                <Thumbnail item={asset} source={thumbnailSource} />
-              </View>
-            ))}
+        {hasPreview && (
+          <View style={styles.previewPadding}>
+            <View style={styles.preview}>
+              {assets.slice(0, PREVIEW_COUNT).map((asset) => (
+                <View key={asset.id} style={styles.previewCell}>
+                  <Thumbnail item={asset} source={thumbnailSource} />
+                </View>
+              ))}
+            </View>
           </View>
-        </View>
+        )}
         <SlideshowOptions />
       </ScrollContent>
     </Screen>

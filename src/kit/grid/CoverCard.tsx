@@ -53,7 +53,6 @@ const useStyles = createThemedStyles((palette) => ({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "baseline",
-    justifyContent: "space-between",
     columnGap: space.md,
     paddingTop: space.sm,
   },

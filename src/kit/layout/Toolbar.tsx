@@ -50,7 +50,7 @@ const useStyles = createThemedStyles((palette) => ({
     alignItems: "center",
     gap: space.xs / 2,
     minWidth: size.touchTarget,
-    paddingHorizontal: space.xs / 2,
+    paddingHorizontal: space.md / 2,
     paddingTop: space.sm,
     paddingBottom: space.xs,
   },

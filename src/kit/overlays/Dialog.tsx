@@ -1,7 +1,7 @@
-import { Children } from "react";
-import type { ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { Button } from "../controls/Button";
 import { Text } from "../controls/Text";
 import { radius, size, space } from "../theme/metrics";
 import { Overlay } from "./Overlay";
@@ -9,7 +9,8 @@ import { Overlay } from "./Overlay";
 interface DialogProps {
   title: string;
   onDismiss: () => void;
-  buttons: ReactNode;
+  /** The main action is last. It is on top when the buttons are stacked. */
+  buttons: readonly ComponentProps<typeof Button>[];
   children: ReactNode;
 }
 
@@ -27,8 +28,10 @@ export function Dialog({ title, onDismiss, buttons, children }: DialogProps): Re
           {title}
         </Text>
         {children}
-        <View style={Children.count(buttons) > 2 ? styles.buttonColumn : styles.buttonRow}>
-          {buttons}
+        <View style={buttons.length > 2 ? styles.buttonColumn : styles.buttonRow}>
+          {buttons.map((button) => (
+            <Button key={button.label} {...button} style={styles.button} />
+          ))}
         </View>
       </ScrollView>
     </Overlay>
@@ -39,11 +42,11 @@ const styles = StyleSheet.create({
   container: { padding: space.page },
   surface: { maxWidth: size.maxCardWidth, borderRadius: radius.container },
   content: { gap: space.md, padding: space.xl },
+  button: { flexGrow: 1 },
   buttonColumn: { flexDirection: "column-reverse", gap: space.sm, marginTop: space.sm },
   buttonRow: {
     flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "flex-end",
+    flexWrap: "wrap-reverse",
     gap: space.sm,
     marginTop: space.sm,
   },

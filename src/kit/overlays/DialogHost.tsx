@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
 
-import { Button } from "../controls/Button";
 import { Text } from "../controls/Text";
 import { useServices } from "../hooks/use-services";
 import { Dialog } from "./Dialog";
@@ -10,9 +9,8 @@ import { Dialog } from "./Dialog";
 export function DialogHost(): ReactNode {
   const [dialog] = useStore(useServices().dialogs.store);
   if (!dialog) return null;
-  const buttons = dialog.buttons.map((button) => <Button key={button.label} {...button} />);
   return (
-    <Dialog title={dialog.title} onDismiss={dialog.onDismiss} buttons={buttons}>
+    <Dialog title={dialog.title} onDismiss={dialog.onDismiss} buttons={dialog.buttons}>
       <Text color="textSecondary">{dialog.message}</Text>
     </Dialog>
   );
