@@ -111,7 +111,7 @@ test("a shared backup counts once the owner says that it was saved @ios", async 
   phone,
 }) => {
   await openVaultWithPhoto(page, phone);
-  await expect(page.getByText("1 item is in no backup.")).toBeVisible();
+  await expect(page.getByText("1 item isn't backed up.")).toBeVisible();
   await getButton(page, "Back up now").tap();
   await submitExport(page);
   await expect(getButton(page, "Share")).toBeEnabled();
@@ -178,7 +178,7 @@ test("a truncated backup restores its intact item and names the lost one", async
   await pickBackupFile(page, phone);
   await submitImport(page);
 
-  await expect(page.getByRole("status")).toHaveText("1 restored, 0 skipped, 1 damaged.");
+  await expect(page.getByRole("status")).toHaveText("1 restored, 0 skipped, 1 damaged");
   await expect(page.getByText(DAMAGE_TEXT)).toBeVisible();
   await expect(page.getByText("party.jpg")).toBeVisible();
   await phone.expectAccessible();
@@ -216,7 +216,7 @@ test("the Library reminds of a backup after 30 days, with counts only", async ({
   await phone.restart();
 
   await expect(
-    page.getByText(/^No vault backup for 3\d days\. 1 item is in no backup\.$/),
+    page.getByText(/^No vault backup for 3\d days\. 1 item isn't backed up\.$/),
   ).toBeVisible();
   await phone.expectAccessible();
 });

@@ -72,7 +72,7 @@ test("numbers a name that another file has, and skips an identical file", async 
   const workspace = createWorkspace(await createBackupBytes([FIRST_ITEM, SECOND_ITEM]));
   fs.writeFileSync(path.join(workspace.outputDirectory, "a.jpg"), "other");
   fs.writeFileSync(path.join(workspace.outputDirectory, "b.jpg"), "second");
-  expect(workspace.runCommand().stdout).toBe("1 restored, 1 skipped, 0 damaged.\n");
+  expect(workspace.runCommand().stdout).toBe("1 restored, 1 skipped, 0 damaged\n");
   expect(workspace.readOutput()).toEqual({
     "a.jpg": "other",
     "a (1).jpg": "first",

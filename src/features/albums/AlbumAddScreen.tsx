@@ -62,7 +62,7 @@ export function AlbumAddScreen({ navigation, route }: ScreenProps<"AlbumAdd">): 
   const footer = (
     <View style={styles.footer}>
       <Text variant="note" color="textSecondary" style={styles.count}>
-        {isEmpty ? "Tap the items to add" : `${formatNumber(selectedIds.size)} selected`}
+        {isEmpty ? "Tap items to select" : `${formatNumber(selectedIds.size)} selected`}
       </Text>
       <Button
         variant="filled"

@@ -70,7 +70,7 @@ export function ExportForm({ items, isBusy }: ExportFormProps): ReactNode {
         onSubmitEditing={submitForm}
       />
       <Text variant="note" color="warning">
-        This password cannot be recovered. Without it nobody can open the backup, not even you.
+        This password can't be recovered. Without it nobody can open the backup, not even you.
       </Text>
     </BackupPage>
   );

@@ -66,7 +66,7 @@ export function PasswordStep({
   return (
     <BackupPage
       title="Enter the backup's password"
-      message="It is the one you chose when you exported this file."
+      message="It's the one you chose when you exported this file."
       buttons={
         <>
           <Button

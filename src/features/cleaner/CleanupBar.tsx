@@ -46,7 +46,7 @@ export function CleanupBar({ selection, groups, onPress }: CleanupBarProps): Rea
       <View style={styles.row}>
         {!hasFullLabel && (
           <Text variant="note" color="textSecondary" style={styles.fill}>
-            {hasSelection ? summary : "Tap items to select them"}
+            {hasSelection ? summary : "Tap items to select"}
           </Text>
         )}
         <Button

@@ -41,7 +41,7 @@ export function SearchExamples({ onPick }: { onPick: (query: string) => void }):
           ),
       )}
       <Text variant="note" color="textSecondary" style={styles.text}>
-        Combine file names, albums, months, years and dates such as 2021-03-14.
+        Combine filenames, albums, months, years and dates such as 2021-03-14.
       </Text>
     </ScrollContent>
   );

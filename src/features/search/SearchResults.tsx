@@ -97,7 +97,7 @@ export const SearchResults = memo(function SearchResults({
   if (!isIndexCurrent || isLoading) return <GridPlaceholder />;
   const message = isLimited
     ? "Search covers only the photos you selected for Glassine."
-    : "Try fewer words, or search by file name, album, month or year.";
+    : "Try fewer words, or search by filename, album, month or year.";
   return (
     <EmptyState icon="search-outline" title="No results" message={message}>
       {hasActiveFilter(filters) && (

@@ -76,7 +76,7 @@ function UnlockedVault({ session }: { session: VaultSession }): ReactNode {
         </Banner>
       )}
       {lostFileCount > 0 && !isEmpty && (
-        <Banner message={`${formatCount(lostFileCount, "file")} under a lost key can't be opened.`}>
+        <Banner message={`The key to ${formatCount(lostFileCount, "older file")} is missing.`}>
           <Button
             variant="bare"
             label="Remove"

@@ -73,7 +73,7 @@ describe("staging", () => {
       const { app, controls } = await createAppWithItems(ITEMS);
       runAtProgress(app, `${verb} 2 of 3`, (job) => job.controller.abort());
       await app.backupExport.startExport(PASSWORD);
-      expect(getStatusText(app)).toBe("Export cancelled.");
+      expect(getStatusText(app)).toBe("Export canceled");
       expect(listLeftoverFiles(controls)).toEqual([]);
     },
   );
@@ -200,7 +200,7 @@ describe("low storage", () => {
     const running = await createAppWithItems(ITEMS);
     running.controls.setFreeBytes(RESERVED_BYTES + 1_000_000);
     await exportBackup(running);
-    expect(getStatusText(running.app)).toBe("Saved file 1 of 3.");
+    expect(getStatusText(running.app)).toBe("Saved file 1 of 3");
     expect(getLastBackupTime(running.app)).toBeNull();
   });
 });

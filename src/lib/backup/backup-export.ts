@@ -22,7 +22,7 @@ import type { BackupStager, StagedBackup } from "./stage-backup";
 import { createTaskQueue } from "./task-queue";
 
 const FAILURE_TEXTS = {
-  cancelled: "Export cancelled.",
+  cancelled: "Export canceled",
   failed: "The backup couldn't be written. Your vault is unchanged. Try again.",
 };
 const SAVE_FAILURE_TEXT = "The backup couldn't be saved there. Try another place.";
@@ -170,11 +170,11 @@ export function createBackupExport(
     const savedParts = [...earlierParts, stagedPart];
     if (savedParts.length < partCount) {
       reminder.markBackedUp(stagedPart.entryIds);
-      status.showMessage(`Saved file ${savedParts.length} of ${partCount}.`);
+      status.showMessage(`Saved file ${savedParts.length} of ${partCount}`);
     } else {
       reminder.recordBackup(savedParts.flatMap((part) => part.entryIds));
       const itemCount = savedParts.reduce((count, part) => count + part.itemCount, 0);
-      status.showMessage(`Backed up ${formatCount(itemCount)}.`);
+      status.showMessage(`${formatCount(itemCount)} backed up`);
     }
     store.setState({ stagedPart: null, savedParts });
     if (stagedPart !== sharedPart) await stagedPart.release();

@@ -186,7 +186,7 @@ describe("interruption", () => {
     runAtProgress(app, "Importing 2 of 3", (job) => job.controller.abort());
     await app.backupImport.startImport(PASSWORD);
     await app.backupImport.startImport(PASSWORD);
-    expect(getStatusText(app)).toBe("2 restored, 1 skipped, 0 damaged.");
+    expect(getStatusText(app)).toBe("2 restored, 1 skipped, 0 damaged");
     expect(await hashVaultContents(app)).toEqual(hashItems(ITEMS));
   });
 
@@ -219,7 +219,7 @@ describe("interruption", () => {
     running.app.device.sharing.importPickedFile = () => new Promise(() => {});
     runAtProgress(running.app, "Opening the file", (job) => job.controller.abort());
     await pickBackup(running, "{}");
-    expect(getStatusText(running.app)).toBe("Import cancelled.");
+    expect(getStatusText(running.app)).toBe("Import canceled");
   });
 });
 

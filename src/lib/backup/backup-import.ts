@@ -17,7 +17,7 @@ import { restoreItems } from "./restore-items";
 import { createTaskQueue } from "./task-queue";
 
 const FAILURE_TEXTS = {
-  cancelled: "Import cancelled.",
+  cancelled: "Import canceled",
   failed: "The import stopped early. Import again to add the rest.",
 };
 const PICK_FAILURE_TEXT = "That file couldn't be opened. Copy it to this phone and try again.";

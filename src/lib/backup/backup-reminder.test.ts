@@ -73,19 +73,19 @@ describe("getReminderText", () => {
   const NEW_VAULT = { lastBackupAt: null, firstUseTime: getPastTime(1) };
 
   test.each([
-    ["after 30 days", {}, "No vault backup for 30 days. 2 items are in no backup."],
+    ["after 30 days", {}, "No vault backup for 30 days. 2 items aren't backed up."],
     ["after 29 days", { lastBackupAt: getPastTime(29), placement: "vault" }, null],
     [
       "with every item in a backup",
       { unprotectedCount: 0 },
-      "No vault backup for 30 days. Every item is in an older one.",
+      "No vault backup for 30 days. Every item is in an earlier backup.",
     ],
     [
       "with no backup ever",
       { lastBackupAt: null },
-      "No vault backup for 90 days. 2 items are in no backup.",
+      "No vault backup for 90 days. 2 items aren't backed up.",
     ],
-    ["in a new vault", { ...NEW_VAULT, placement: "vault" }, "2 items are in no backup."],
+    ["in a new vault", { ...NEW_VAULT, placement: "vault" }, "2 items aren't backed up."],
     ["in the Library, for a new vault", NEW_VAULT, null],
     ["for an empty vault", { itemCount: 0 }, null],
     ["when turned off", { isBackupReminderEnabled: false }, null],

@@ -11,5 +11,5 @@ export interface ImportCounts {
 export function describeImportCounts(counts: ImportCounts): string {
   const restored = `${formatNumber(counts.restoredCount)} restored`;
   const skipped = `${formatNumber(counts.skippedCount)} skipped`;
-  return `${restored}, ${skipped}, ${formatNumber(counts.damagedCount)} damaged.`;
+  return `${restored}, ${skipped}, ${formatNumber(counts.damagedCount)} damaged`;
 }

@@ -14,8 +14,8 @@ interface ReminderInput
 }
 
 function describeCoverage(unprotectedCount: number): string {
-  if (unprotectedCount === 0) return "Every item is in an older one.";
-  return `${formatCount(unprotectedCount, "item is", "items are")} in no backup.`;
+  if (unprotectedCount === 0) return "Every item is in an earlier backup.";
+  return `${formatCount(unprotectedCount, "item isn't", "items aren't")} backed up.`;
 }
 
 /**

@@ -4,7 +4,7 @@ import type { CoreServices } from "../core-services";
 import { formatCount, formatNumber } from "../format/quantities";
 
 const CONSEQUENCES = {
-  android: "This removes the files from your phone and can't be undone.",
+  android: "Deleted items are erased from this phone. This can't be undone.",
   ios: "iCloud Photos deletes on all your devices. To free the space now, empty Recently Deleted in Photos.",
 };
 

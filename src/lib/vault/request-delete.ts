@@ -1,5 +1,5 @@
 import { createTimeSlicer } from "../async/time-slice";
-import { formatCount, formatCountOfTotal } from "../format/quantities";
+import { formatCount, formatCountOfTotal, formatNumber } from "../format/quantities";
 import type { VaultItem } from "./session/vault-items";
 import type { VaultSession } from "./session/vault-session";
 import type { VaultServices } from "./vault";
@@ -14,7 +14,7 @@ export function requestDelete(
     const isConfirmed = await dialogs.requestConfirmation({
       title: `Delete ${formatCount(items.length)} permanently?`,
       message: "Vault items don't go to Trash. Only a backup can bring them back.",
-      confirmLabel: "Delete",
+      confirmLabel: `Delete ${formatNumber(items.length)} permanently`,
       isDestructive: true,
       isDismissedOnLock: true,
     });

@@ -71,7 +71,7 @@ export async function saveCopy(services: Services, request: SaveRequest): Promis
   } catch (error) {
     unsavedEdits.keepRecipe(asset, recipe);
     const retry = { label: "Try again", onPress: () => void saveCopy(services, request) };
-    if (isCancellation(error)) status.showMessage("Saving cancelled. Your edits are kept.", retry);
+    if (isCancellation(error)) status.showMessage("Saving canceled. Your edits are kept.", retry);
     else if (!library.getAsset(asset.id)) status.showError(MISSING_ORIGINAL_TEXT);
     else status.showError(describeFailure(error) ?? FAILURE_TEXT, retry);
     return null;
