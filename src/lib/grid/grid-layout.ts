@@ -31,11 +31,11 @@ export interface GridOptions {
 }
 
 /** Returns width divided by height, or 1 when the dimensions are unknown. */
-export function getTileAspectRatio({ width, height }: MediaItem): number {
-  if (!(width > 0 && height > 0)) return 1;
-  const ratio = width / height;
-  if (ratio < MIN_ASPECT_RATIO) return MIN_ASPECT_RATIO;
-  return ratio > MAX_ASPECT_RATIO ? MAX_ASPECT_RATIO : ratio;
+export function getTileAspectRatio(item: MediaItem): number {
+  const ratio = item.width / item.height;
+  if (ratio >= MIN_ASPECT_RATIO && ratio <= MAX_ASPECT_RATIO) return ratio;
+  if (!(item.width > 0 && item.height > 0)) return 1;
+  return ratio < MIN_ASPECT_RATIO ? MIN_ASPECT_RATIO : MAX_ASPECT_RATIO;
 }
 
 /** Returns the distance from the top of the first row to where a further row would start. */
