@@ -34,7 +34,7 @@ export function AlbumNameDialog({ album, onCreated, onClose }: AlbumNameDialogPr
     }
     onClose();
     if (album) {
-      albums.updateAlbum(album.id, { name: result.name });
+      albums.renameAlbum(album.id, result.name);
     } else {
       const createdAlbum = await albums.createAlbum(result.name);
       onCreated?.(createdAlbum);

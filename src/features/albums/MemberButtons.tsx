@@ -18,8 +18,8 @@ export function MemberButtons({ album, selection }: MemberButtonsProps): ReactNo
   const selectedIds = useStore(selection.store, (state) => state.selectedIds);
 
   function setCover(): void {
-    const [coverAssetId] = selectedIds;
-    services.albums.updateAlbum(album.id, { coverAssetId });
+    const [coverAssetId = null] = selectedIds;
+    services.albums.setCover(album.id, coverAssetId);
     services.status.showMessage("Album cover changed");
     selection.exitSelection();
   }

@@ -46,7 +46,7 @@ describe.each(["android", "ios"] as const)("on %s", (os) => {
     test("leaves every count and cover", async () => {
       const fixture = await createFixture(os);
       const { album, app, newestId } = fixture;
-      app.albums.updateAlbum(album.id, { coverAssetId: newestId });
+      app.albums.setCover(album.id, newestId);
       expect(describeAlbums(app)).toEqual(["Trip 3 new.jpg", "Camera 3 new.jpg"]);
 
       await removeNewest(fixture);
@@ -86,14 +86,15 @@ describe.each(["android", "ios"] as const)("on %s", (os) => {
 
 test("an album's name, members and cover survive a restart", async () => {
   const { album, app, oldestId, restart } = await createFixture();
-  app.albums.updateAlbum(album.id, { name: "Rome", coverAssetId: oldestId });
+  app.albums.renameAlbum(album.id, "Rome");
+  app.albums.setCover(album.id, oldestId);
   await app.flushValues();
   expect(describeAlbums(await startTestApp((await restart()).device))).toContain("Rome 3 old.jpg");
 });
 
 test("a cover that is removed from the album is replaced by the newest member", async () => {
   const { album, app, oldestId } = await createFixture();
-  app.albums.updateAlbum(album.id, { coverAssetId: oldestId });
+  app.albums.setCover(album.id, oldestId);
   removeFromAlbum(app, album, [oldestId]);
   expect(describeAlbums(app)).toContain("Trip 2 new.jpg");
 });

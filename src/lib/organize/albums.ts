@@ -8,6 +8,8 @@ import type { AlbumItems } from "./album-items";
 const userAlbumSchema = z.object({
   id: z.string(),
   name: z.string(),
+  /** The vault stores albums by name, so an unhidden item finds a renamed album through these. */
+  formerNames: z.array(z.string()).optional(),
   /** Ignored while the asset is not a visible member of the album. */
   coverAssetId: z.string().nullable(),
   createdAt: z.number(),
@@ -19,10 +21,8 @@ export type NamedAlbum = Pick<UserAlbum, "id" | "name">;
 
 export interface Albums extends Persisted<readonly UserAlbum[]> {
   createAlbum: (name: string) => Promise<UserAlbum>;
-  updateAlbum: (
-    albumId: string,
-    changes: Partial<Pick<UserAlbum, "name" | "coverAssetId">>,
-  ) => void;
+  renameAlbum: (albumId: string, name: string) => void;
+  setCover: (albumId: string, coverAssetId: string | null) => void;
   /** Deletes the album and its membership rows, never its assets. */
   deleteAlbum: (albumId: string) => void;
   listAlbumsWithAsset: (assetId: string) => UserAlbum[];
@@ -56,6 +56,10 @@ export function createAlbums(
   });
   const { store } = persisted;
 
+  function updateAlbum(albumId: string, update: (album: UserAlbum) => UserAlbum): void {
+    setValue(store.getState().map((album) => (album.id === albumId ? update(album) : album)));
+  }
+
   return {
     ...persisted,
     async createAlbum(name) {
@@ -64,10 +68,14 @@ export function createAlbums(
       setValue([...store.getState(), album]);
       return album;
     },
-    updateAlbum: (albumId, changes) =>
-      setValue(
-        store.getState().map((album) => (album.id === albumId ? { ...album, ...changes } : album)),
-      ),
+    renameAlbum: (albumId, name) =>
+      updateAlbum(albumId, (album) => ({
+        ...album,
+        name,
+        formerNames: [...new Set(album.formerNames).add(album.name)],
+      })),
+    setCover: (albumId, coverAssetId) =>
+      updateAlbum(albumId, (album) => ({ ...album, coverAssetId })),
     deleteAlbum(albumId) {
       setValue(store.getState().filter((album) => album.id !== albumId));
       albumItems.clearAlbum(albumId);

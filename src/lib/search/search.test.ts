@@ -131,7 +131,7 @@ test("a renamed user album is found by its new name only", async () => {
   app.albumItems.addAssets(album.id, [getId("pie.jpg")]);
   expect(findNames("baking")).toEqual(["pie.jpg"]);
 
-  app.albums.updateAlbum(album.id, { name: "Pâtisserie" });
+  app.albums.renameAlbum(album.id, "Pâtisserie");
 
   expect([findNames("baking"), findNames("patisserie")]).toEqual([[], ["pie.jpg"]]);
 });

@@ -49,7 +49,7 @@ test("the kept copy takes over an album's cover until Undo", async () => {
   const { app, getAsset, trashCopies } = await createFixture();
   const getCoverId = () => app.albums.store.getState()[0]!.coverAssetId;
   const album = await app.albums.createAlbum("Family");
-  app.albums.updateAlbum(album.id, { coverAssetId: getAsset("b.jpg").id });
+  app.albums.setCover(album.id, getAsset("b.jpg").id);
 
   await trashCopies("b.jpg");
   expect(getCoverId()).toBe(getAsset("a.jpg").id);

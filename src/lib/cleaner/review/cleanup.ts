@@ -66,11 +66,11 @@ function transferMemberships(
 
   favorites.setFavorite(favoriteIds, true);
   for (const { albumId, assetIds } of additions) albumItems.addAssets(albumId, assetIds);
-  for (const { id, keptId } of covers) albums.updateAlbum(id, { coverAssetId: keptId });
+  for (const { id, keptId } of covers) albums.setCover(id, keptId);
   return () => {
     favorites.setFavorite(favoriteIds, false);
     for (const { albumId, assetIds } of additions) albumItems.removeAssets(albumId, assetIds);
-    for (const { id, coverAssetId } of covers) albums.updateAlbum(id, { coverAssetId });
+    for (const { id, coverAssetId } of covers) albums.setCover(id, coverAssetId);
   };
 }
 

@@ -123,6 +123,22 @@ describe.each(["android", "ios"] as const)("on %s", (os) => {
   });
 });
 
+test("an item returns to an album that was renamed meanwhile", async () => {
+  const running = await createVaultApp();
+  const assets = await addPhotos(running, [{}]);
+  const album = await running.app.albums.createAlbum("Trip");
+  running.app.albumItems.addAssets(album.id, [assets[0]!.id]);
+  await requestHide(running.app, assets);
+  running.app.albums.renameAlbum(album.id, "Rome");
+  await running.app.flushValues();
+  const restarted = await restartVaultApp(running);
+
+  await unhideAll(restarted);
+
+  expect(restarted.app.albums.store.getState().map(({ name }) => name)).toEqual(["Rome"]);
+  expect(restarted.app.albumItems.getMembers(album.id).size).toBe(1);
+});
+
 test("the favorite and the albums come back, including an album deleted meanwhile", async () => {
   const running = await createVaultApp();
   const { albumItems, albums, favorites } = running.app;

@@ -32,7 +32,7 @@ function verifyAsset(
   });
 }
 
-/** An album that was deleted or renamed meanwhile is created again. */
+/** An album that was deleted meanwhile is created again. */
 async function restoreMembership(
   { albumItems, albums, favorites }: CoreServices,
   assetId: string,
@@ -44,7 +44,9 @@ async function restoreMembership(
   }
   for (const name of details.albums ?? []) {
     const album =
-      findAlbumByName(albums.store.getState(), name) ?? (await albums.createAlbum(name));
+      findAlbumByName(albums.store.getState(), name) ??
+      albums.store.getState().find(({ formerNames }) => formerNames?.includes(name)) ??
+      (await albums.createAlbum(name));
     albumItems.addAssets(album.id, [assetId]);
     await Promise.all([albums.flush(), albumItems.flush()]);
   }
