@@ -50,10 +50,10 @@ const useStyles = createThemedStyles((palette) => ({
     alignItems: "center",
     gap: space.xs / 2,
     minWidth: size.touchTarget,
-    paddingHorizontal: space.md / 2,
+    paddingHorizontal: space.xs / 2,
     paddingTop: space.sm,
     paddingBottom: space.xs,
   },
   // A one-word label keeps its width, because it would break in the middle of the word.
-  wrappingCommand: { flexShrink: 1 },
+  wrappingCommand: { flexShrink: 1, paddingHorizontal: space.md / 2 },
 }));
