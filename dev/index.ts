@@ -1,7 +1,7 @@
 import "@expo/metro-runtime";
 import "./browser/globals";
 import "./browser/covered-screens.css";
-import "./browser/text-wrapping.css";
+import "./browser/phone-defaults.css";
 import "./browser/styles.css";
 import { mountApp } from "./browser/mount-app";
 import { mountPanel } from "./browser/panel/mount-panel";

@@ -4,6 +4,7 @@ import { App } from "../../App";
 import { DEVICE_SOCKET_PATH } from "../rpc/protocol";
 import { createBrowserDevice } from "./browser-device";
 import { openSocket } from "./connect-rpc";
+import { enableDragToScroll } from "./drag-to-scroll";
 import { ignorePlayRejections } from "./ignore-play-rejections";
 import { imitateTouchScreen } from "./imitate-touch-screen";
 import { showSystemDialog } from "./show-system-dialog";
@@ -19,6 +20,7 @@ export async function mountApp(): Promise<void> {
   socket.addEventListener("close", () => void offerRestart());
   const device = await createBrowserDevice(socket);
   imitateTouchScreen();
+  enableDragToScroll();
   ignorePlayRejections();
   registerRootComponent(() => <App device={device} />);
 }

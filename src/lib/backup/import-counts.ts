@@ -7,7 +7,7 @@ export interface ImportCounts {
   damagedCount: number;
 }
 
-/** "12 restored, 3 skipped, 0 damaged." */
+/** "12 restored, 3 skipped, 0 damaged" */
 export function describeImportCounts(counts: ImportCounts): string {
   const restored = `${formatNumber(counts.restoredCount)} restored`;
   const skipped = `${formatNumber(counts.skippedCount)} skipped`;

@@ -5,3 +5,13 @@
 :where(#root [dir="auto"]) {
   min-width: 0;
 }
+
+/* Text is selectable only where the app says so. */
+#root {
+  user-select: none;
+}
+
+/* A phone's scroll indicators take no space. */
+#root * {
+  scrollbar-width: none;
+}
