@@ -117,6 +117,17 @@ test("a tap hides and shows the controls", async ({ page, phone }) => {
   await expect(page.getByRole("toolbar")).toBeVisible();
 });
 
+test("a tap on a video hides the controls", async ({ page, phone }) => {
+  await addOrderedAssets(phone, ["clip.mp4"]);
+  await phone.launch();
+  await phone.getTile("clip.mp4").tap();
+  await getButton(page, "Pause").waitFor();
+
+  await page.touchscreen.tap(195, 420);
+
+  await expect(page.getByRole("toolbar")).toBeHidden();
+});
+
 test("a drag down moves the photo with the finger and closes", async ({ page, phone }) => {
   await openViewer(page, phone, PHOTOS, "a.jpg");
   const restingBox = await getCurrentItem(page).boundingBox();

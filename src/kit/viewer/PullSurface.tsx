@@ -59,7 +59,6 @@ export function PullSurface({
       if (direction < 0 && onPullUp) scheduleOnRN(onPullUp);
     });
   const doubleTap = Gesture.Tap()
-    .enabled(onDoubleTap !== undefined)
     .numberOfTaps(2)
     .maxDelay(DOUBLE_TAP_DELAY_MS)
     .maxDistance(DOUBLE_TAP_SLOP)
@@ -69,6 +68,8 @@ export function PullSurface({
     .maxDistance(TAP_SLOP)
     .runOnJS(true)
     .onStart(() => onTap());
+  // A disabled gesture never fails, so a tap that waits for it would never activate.
+  const taps = onDoubleTap ? Gesture.Exclusive(doubleTap, singleTap) : singleTap;
 
   const contentStyle = useAnimatedStyle(() => ({
     transform: [
@@ -78,7 +79,7 @@ export function PullSurface({
   }));
 
   return (
-    <GestureDetector gesture={Gesture.Race(pull, Gesture.Exclusive(doubleTap, singleTap))}>
+    <GestureDetector gesture={Gesture.Race(pull, taps)}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
         <Animated.View style={contentStyle}>{children}</Animated.View>
       </View>
