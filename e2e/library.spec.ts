@@ -171,6 +171,7 @@ test("empty and truncated files get tiles that say so", async ({ phone }) => {
 
   await expect(phone.getTile("empty.jpg")).toContainText("Can't read file");
   await expect(phone.getTile("truncated.jpg")).toContainText("Can't read file");
+  await phone.expectAccessible();
 });
 
 test("100,000 items scroll and scrub with fewer than 150 tiles mounted", async ({

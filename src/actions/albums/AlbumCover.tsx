@@ -29,7 +29,7 @@ export function AlbumCover({
   return (
     <View style={[styles.cover, styles[variant], !asset && styles.empty]}>
       {asset ? (
-        <Thumbnail item={asset} source={thumbnailSource} isCompact={variant === "row"} />
+        <Thumbnail item={asset} source={thumbnailSource} />
       ) : (
         <Icon name={icon} color={palette.textSecondary} />
       )}

@@ -15,7 +15,7 @@ import { radius, size, space } from "../theme/metrics";
 import { onPhotoColors } from "../theme/palettes";
 import { createThemedStyles } from "../theme/themed-styles";
 import { SelectionCheck } from "./SelectionCheck";
-import { Thumbnail } from "./Thumbnail";
+import { ThumbnailView, useThumbnail } from "./Thumbnail";
 import type { ThumbnailSource } from "./thumbnail-source";
 import { LONG_PRESS_MS } from "./use-grid-gesture";
 
@@ -44,6 +44,7 @@ export function Tile<Item extends MediaItem>({
   getCaption,
 }: TileProps<Item>): ReactNode {
   const styles = useStyles();
+  const thumbnail = useThumbnail(item, thumbnailSource);
   const isFavorite = useStore(useServices().favorites.store, (assetIds) => assetIds.has(item.id));
   const isSelecting = useStore(selection.store, (state) => state.isActive);
   const isSelected = useStore(selection.store, (state) => state.selectedIds.has(item.id));
@@ -52,9 +53,12 @@ export function Tile<Item extends MediaItem>({
   const hasLabels = isFavorite || caption !== undefined || duration !== undefined;
   const labelParts = [
     item.filename,
-    duration && `video ${duration}`,
+    duration && "video",
     formatDate(item.creationTime),
+    // Voice control matches the visible texts, in their order.
+    thumbnail.failureText,
     caption,
+    duration,
     isFavorite && "favorite",
     isSelected && "selected",
   ];
@@ -70,7 +74,7 @@ export function Tile<Item extends MediaItem>({
       onPress={() => (isSelecting ? selection.toggleItems([item]) : onOpenItem(item))}
       style={[styles.tile, { width: getTileAspectRatio(item) * height, height }]}
     >
-      <Thumbnail item={item} source={thumbnailSource} />
+      <ThumbnailView {...thumbnail} />
       {isSelected && <View style={styles.selectedOverlay} />}
       {hasLabels && (
         <View style={styles.labels}>

@@ -71,7 +71,7 @@ export function Filmstrip<Item extends MediaItem>({
           style={[styles.cell, index === currentIndex && styles.currentCell]}
         >
           <View style={[styles.picture, index === currentIndex && styles.currentPicture]}>
-            <Thumbnail item={item} source={source} isCompact />
+            <Thumbnail item={item} source={source} />
             {item.mediaType === "video" && (
               <Icon name="play" size={space.md} color={onPhotoColors.foreground} />
             )}
