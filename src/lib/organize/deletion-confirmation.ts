@@ -5,7 +5,7 @@ import { formatCount, formatNumber } from "../format/quantities";
 
 const CONSEQUENCES = {
   android: "Deleted items are erased from this phone. This can't be undone.",
-  ios: "iCloud Photos deletes on all your devices. To free the space now, empty Recently Deleted in Photos.",
+  ios: "With iCloud Photos on, this affects all your devices. To free the space now, empty Recently Deleted in Photos.",
 };
 
 /** Resolves to `assets`, less the last copies unless the user includes them. Cancel gives none. */
