@@ -44,6 +44,20 @@ test("the first page is published before the rest is requested", async () => {
   expect(publishedCounts).toEqual([0, 120]);
 });
 
+test("a refresh publishes a new asset with an old date before its last page", async () => {
+  const { device, controls } = await createTestPhone({ itemCount: 6000 });
+  let countBeforeLatestPage = 0;
+  const app: CoreServices = createCoreServices(
+    interceptPages(device, () => (countBeforeLatestPage = listFilenames(app).length)),
+  );
+  await app.library.refreshAssets();
+  await controls.addAsset({ creationTime: new Date(2001, 0) });
+
+  await app.library.refreshAssets();
+
+  expect(countBeforeLatestPage).toBe(6001);
+});
+
 test("a refresh with no change keeps the same array", async () => {
   const app = await startTestApp((await createTestPhone({ itemCount: 500 })).device);
   const assets = app.assetLists.getVisibleAssets();

@@ -65,12 +65,11 @@ export function createLibrary(
     index.upsertAssets(overrides.applyOverrides(assets));
   }
 
-  /** Each publication lays the grid out again, so later pages wait until the count has doubled. */
+  /** Each publication lays the grid out again, so a first listing waits until the count doubles. */
   function handlePage(assets: readonly MediaRef[]): void {
-    const isFirstPage = presentIds.size === 0;
     addAssets(removedIds.size === 0 ? assets : assets.filter(({ id }) => !removedIds.has(id)));
     const hasDoubled = index.getAssets().length >= 2 * store.getState().assets.length;
-    if (isFirstPage || hasDoubled) publishAssets();
+    if (hasDoubled || store.getState().listingStatus === "complete") publishAssets();
   }
 
   function removeAssets(assetIds: readonly string[]): void {
