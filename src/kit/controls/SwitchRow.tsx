@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { Switch } from "react-native-paper";
+import { View } from "react-native";
 
-import { usePalette } from "../theme/theme";
+import { radius, size, space } from "../theme/metrics";
+import { createThemedStyles } from "../theme/themed-styles";
 import { ListRow } from "./ListRow";
 
 interface SwitchRowProps {
@@ -11,25 +12,39 @@ interface SwitchRowProps {
   onChange: (isOn: boolean) => void;
 }
 
-/** A labelled switch. The whole row is its touch target; screen readers focus the switch itself. */
+/** A labelled switch. The whole row is its touch target. */
 export function SwitchRow({ title, description, isOn, onChange }: SwitchRowProps): ReactNode {
-  const palette = usePalette();
+  const styles = useStyles();
   return (
     <ListRow
-      accessible={false}
-      role="group"
+      role="switch"
+      aria-checked={isOn}
       title={title}
       description={description}
       onPress={() => onChange(!isOn)}
       trailing={
-        <Switch
-          // The native switch ignores `aria-label`.
-          accessibilityLabel={title}
-          value={isOn}
-          onValueChange={onChange}
-          color={palette.textSecondary}
-        />
+        <View style={[styles.track, isOn && styles.trackOn]}>
+          <View style={[styles.thumb, isOn && styles.thumbOn]} />
+        </View>
       }
     />
   );
 }
+
+const useStyles = createThemedStyles((palette) => ({
+  track: {
+    width: size.touchTarget,
+    padding: space.xs,
+    borderColor: palette.textTertiary,
+    borderRadius: radius.round,
+    borderWidth: size.border,
+  },
+  trackOn: { alignItems: "flex-end", backgroundColor: palette.text, borderColor: palette.text },
+  thumb: {
+    width: space.lg,
+    height: space.lg,
+    backgroundColor: palette.textTertiary,
+    borderRadius: radius.round,
+  },
+  thumbOn: { backgroundColor: palette.background },
+}));
