@@ -67,11 +67,15 @@ export async function hideAssets(
   plannedAssets: readonly PlannedAsset[],
   context: JobContext,
 ): Promise<HideResult> {
-  const { device, vault } = core;
+  const { device, library, vault } = core;
   const totalBytes = sumEstimatedBytes(plannedAssets);
   const progress = trackTransfer(context, "Encrypting", plannedAssets.length, totalBytes);
   const yieldIfDue = createTimeSlicer(device.system);
   const result: HideResult = { hiddenCount: 0, refusedCount: 0 };
+  let hasLeftForeground = false;
+  const removeAppStateListener = device.system.addAppStateListener((state) => {
+    hasLeftForeground ||= state !== "active";
+  });
 
   async function encryptCopies(copies: readonly PlannedCopy[]): Promise<PlannedCopy[]> {
     const encryptedCopies: PlannedCopy[] = [];
@@ -89,9 +93,14 @@ export async function hideAssets(
 
   /** Another app may still have been writing a file, or have edited it, since it was measured. */
   async function listUnchangedIds(copies: readonly PlannedCopy[]): Promise<string[]> {
+    // Only a full listing reports modification times, and that is too slow for every hide.
+    if (hasLeftForeground) await library.refreshAssets();
     const assetIds: string[] = [];
     for (const { asset, fileSizeBytes } of copies) {
-      if ((await getFileSize(device.media, asset)) === fileSizeBytes) assetIds.push(asset.id);
+      const isUnchanged =
+        library.getAsset(asset.id)?.modificationTime === asset.modificationTime &&
+        (await getFileSize(device.media, asset)) === fileSizeBytes;
+      if (isUnchanged) assetIds.push(asset.id);
       await yieldIfDue();
     }
     return assetIds;
@@ -132,5 +141,7 @@ export async function hideAssets(
     return result;
   } catch (error) {
     return { ...result, error };
+  } finally {
+    removeAppStateListener();
   }
 }

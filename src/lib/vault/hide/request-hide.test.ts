@@ -342,6 +342,23 @@ test("an original that is edited during the app's own delete prompt is not delet
   expect(controls.listAssets()).toHaveLength(1);
 });
 
+test("an original that another app edits without changing its size is not deleted", async () => {
+  const { app, assets, controls } = await startAppWithAssets([{}]);
+  const sizeBytes = controls.readAssetBytes(assets[0]!.id).length;
+  controls.setDeletePrompt(false);
+  const hiding = requestHide(app, assets);
+  await pressDialogButton(app, "Move to vault");
+  await waitForState(app.dialogs.store, (queue) => queue.length > 0);
+
+  controls.enterBackground();
+  await controls.editAsset(assets[0]!.id, { bytes: randomBytes(sizeBytes) });
+  await pressDialogButton(app, "Delete");
+  controls.enterForeground();
+  await hiding;
+
+  expect(controls.listAssets()).toHaveLength(1);
+});
+
 test("a copy that fails verification leaves the original alone", async () => {
   const running = await createVaultApp();
   const { files } = running.app.device;

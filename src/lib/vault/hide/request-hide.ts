@@ -30,7 +30,7 @@ function wasDeclined({ refusedCount, error }: HideResult): boolean {
 function describeShortfall(result: HideResult): string {
   if (result.error instanceof LowStorageError) return describeLowStorage(result.error);
   if (wasDeclined(result)) return "The rest stayed in your library.";
-  return "A file couldn't be read or saved. Check your library and try again.";
+  return "A file changed, or couldn't be read or saved. Check your library and try again.";
 }
 
 function reportResult(
