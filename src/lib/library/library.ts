@@ -4,6 +4,7 @@ import type { Device } from "../../device/device";
 import { isAccessGranted } from "../../device/media";
 import type { MediaAccess, MediaRef } from "../../device/media";
 import { coalesceRuns } from "../async/coalesce";
+import { getIds } from "../grid/media-item";
 import type { ReadonlyStore } from "../store";
 import type { AbsentAssets } from "./absent-assets";
 import { createAssetIndex } from "./asset-index";
@@ -60,16 +61,21 @@ export function createLibrary(
     store.setState({ assets: index.getAssets() });
   }
 
-  function addAssets(assets: readonly MediaRef[]): void {
+  function indexAssets(assets: readonly MediaRef[]): void {
     for (const asset of assets) presentIds.add(asset.id);
     index.upsertAssets(overrides.applyOverrides(assets));
   }
 
   /** Each publication lays the grid out again, so a first listing waits until the count doubles. */
   function handlePage(assets: readonly MediaRef[]): void {
-    addAssets(removedIds.size === 0 ? assets : assets.filter(({ id }) => !removedIds.has(id)));
+    indexAssets(removedIds.size === 0 ? assets : assets.filter(({ id }) => !removedIds.has(id)));
     const hasDoubled = index.getAssets().length >= 2 * store.getState().assets.length;
     if (hasDoubled || store.getState().listingStatus === "complete") publishAssets();
+  }
+
+  function addAssets(assets: readonly MediaRef[]): void {
+    indexAssets(assets);
+    publishAssets();
   }
 
   function removeAssets(assetIds: readonly string[]): void {
@@ -84,7 +90,7 @@ export function createLibrary(
   function findUnlistedIds(): string[] {
     const assets = index.getAssets();
     if (assets.length === presentIds.size) return [];
-    return assets.filter((asset) => !presentIds.has(asset.id)).map((asset) => asset.id);
+    return getIds(assets.filter((asset) => !presentIds.has(asset.id)));
   }
 
   async function synchronizeAssets(): Promise<void> {
@@ -118,13 +124,9 @@ export function createLibrary(
       const asset = await device.media.createAsset(fileUri);
       overrides.setDetails(asset, details);
       addAssets([asset]);
-      publishAssets();
       return { ...asset, ...details };
     },
-    addAssets(assets) {
-      addAssets(assets);
-      publishAssets();
-    },
+    addAssets,
     removeAssets,
   };
 }
