@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 import { useStore } from "zustand";
 
+import { isAccessGranted } from "./src/device/media";
 import { AlbumsSegment } from "./src/features/albums/AlbumsSegment";
 import { FavoritesSegment } from "./src/features/library/FavoritesSegment";
 import { LibraryScreen } from "./src/features/library/LibraryScreen";
@@ -23,7 +24,7 @@ const LIBRARY_SEGMENTS: readonly LibrarySegment[] = [
 
 /** `getComponent` with `require` defers evaluating a screen's modules until it is first opened. */
 export function Routes(): ReactNode {
-  const accessLevel = useStore(useServices().library.store, (state) => state.access?.level);
+  const hasAccess = useStore(useServices().library.store, (state) => isAccessGranted(state.access));
   const isMotionReduced = useReducedMotion();
   const screenOptions = {
     headerShown: false,
@@ -38,7 +39,7 @@ export function Routes(): ReactNode {
   } as const;
   return (
     <Stack.Navigator screenOptions={screenOptions}>
-      {accessLevel === "full" || accessLevel === "limited" ? (
+      {hasAccess ? (
         <Stack.Screen name="Library">
           {() => <LibraryScreen segments={LIBRARY_SEGMENTS} />}
         </Stack.Screen>

@@ -38,8 +38,8 @@ export interface MediaAccess {
   canAskAgain: boolean;
 }
 
-export function isAccessGranted({ level }: MediaAccess): boolean {
-  return level === "full" || level === "limited";
+export function isAccessGranted(access: MediaAccess | null): boolean {
+  return access?.level === "full" || access?.level === "limited";
 }
 
 export interface AssetPageRequest {

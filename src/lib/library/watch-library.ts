@@ -17,7 +17,7 @@ export function watchLibrary({ media, system }: Device, library: Library): Unsub
 
   function subscribeIfGranted(): void {
     const { access } = library.store.getState();
-    if (!access || !isAccessGranted(access)) return;
+    if (!isAccessGranted(access)) return;
     removeChangeListener ??= media.addChangeListener(scheduleRefresh);
   }
 

@@ -1,3 +1,4 @@
+import { isAccessGranted } from "../../../device/media";
 import type { MediaRef } from "../../../device/media";
 import { isCancellation, throwIfCancelled } from "../../async/cancellation";
 import { createTimeSlicer } from "../../async/time-slice";
@@ -101,8 +102,7 @@ export function requestUnhide(
 ): Promise<void> {
   const { library, status, vault } = services;
   return vault.runCommand(async () => {
-    const accessLevel = library.store.getState().access?.level;
-    if (accessLevel !== "full" && accessLevel !== "limited") {
+    if (!isAccessGranted(library.store.getState().access)) {
       status.showError("Unhiding needs access to your photos.", {
         label: "Allow access",
         onPress: () => void requestFullAccess(services),
